@@ -1,0 +1,33 @@
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { toLocalDate, type LocalDate } from '../domain/time/localDate';
+import { useDevice } from './useDevice';
+
+const POLL_INTERVAL_MS = 5_000;
+const MINUTE_MS = 60_000;
+
+function useClockValue<Value>(selectValue: (currentTime: Date) => Value): Value {
+  const { clock, appLifecycle } = useDevice();
+  const subscribeToClock = useCallback(
+    (listener: () => void) => {
+      const timer = setInterval(listener, POLL_INTERVAL_MS);
+      const unsubscribeFromStatus = appLifecycle.subscribeToStatus(listener);
+      return () => {
+        clearInterval(timer);
+        unsubscribeFromStatus();
+      };
+    },
+    [appLifecycle],
+  );
+  return useSyncExternalStore(subscribeToClock, () => selectValue(clock.getCurrentTime()));
+}
+
+/** Returns the start of the current minute, and re-renders when it changes. */
+export function useCurrentTime(): Date {
+  const minuteIndex = useClockValue((currentTime) => Math.floor(currentTime.getTime() / MINUTE_MS));
+  return useMemo(() => new Date(minuteIndex * MINUTE_MS), [minuteIndex]);
+}
+
+/** Returns the device's local day, and re-renders at midnight and after a zone change. */
+export function useToday(): LocalDate {
+  return useClockValue(toLocalDate);
+}

@@ -1,0 +1,13 @@
+import { createContext } from 'react';
+import type { DeviceComponents } from '../platform/DeviceComponents';
+import type { DeviceServices } from '../platform/DeviceServices';
+import { useRequiredContext } from './useRequiredContext';
+
+export type Device = DeviceServices & DeviceComponents;
+
+export const DeviceContext = createContext<Device | null>(null);
+
+/** Returns the device capabilities. Unlike `useServices`, it works before the database is open. */
+export function useDevice(): Device {
+  return useRequiredContext(DeviceContext, 'DeviceContext');
+}

@@ -1,0 +1,10 @@
+/** `inactive` is the iOS state during the app switcher and system prompts. */
+export type AppStatus = 'active' | 'inactive' | 'background';
+
+export interface AppLifecycle {
+  /** The version that the stores show, for example `1.0.0`. */
+  readonly appVersion: string;
+  hideSplashScreen(): void;
+  /** Returns the unsubscribe function. */
+  subscribeToStatus(listener: (status: AppStatus) => void): () => void;
+}

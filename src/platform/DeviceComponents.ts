@@ -1,0 +1,30 @@
+import type { ComponentType } from 'react';
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  /** Read and reported through its local date and time fields. */
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  accessibilityLabel: string;
+  localeTag: string;
+  uses24HourClock: boolean;
+  colorScheme: 'light' | 'dark';
+  onChange: (value: Date) => void;
+  /** Called when a `dialog` picker closes without a choice. */
+  onCancel: () => void;
+}
+
+export interface DateTimePicker {
+  /**
+   * An `inline` picker draws in place and calls `onChange` on each adjustment.
+   * A `dialog` picker opens when mounted and calls `onChange` or `onCancel` once.
+   */
+  presentation: 'inline' | 'dialog';
+  Component: ComponentType<DateTimePickerProps>;
+}
+
+/** The components that exist only on a phone. */
+export interface DeviceComponents {
+  dateTimePicker: DateTimePicker;
+}
