@@ -1,0 +1,77 @@
+/** `primary` and the `…Fill` tokens are fills, never text. */
+const dark = {
+  background: '#0E0F1E',
+  surface: '#1A1B31',
+  surfaceVariant: '#282A45',
+  outlineVariant: '#33355A',
+  outline: '#7D80A6',
+  onSurface: '#F1F1F8',
+  onSurfaceVariant: '#B4B6CE',
+  primary: '#FFB224',
+  onPrimary: '#1E1400',
+  primaryText: '#FFC14D',
+  appointment: '#B0A5FF',
+  severityMild: '#55D6CA',
+  severityModerate: '#FFC14D',
+  severitySevere: '#FF9485',
+  error: '#FF8590',
+  onError: '#2B0006',
+  severityMildFill: '#55D6CA',
+  severityModerateFill: '#FFC14D',
+  severitySevereFill: '#FF9485',
+  ambientGlow: '#7C5CFF',
+  scrim: '#000000A6',
+};
+
+export type Palette = typeof dark;
+export type ColorToken = keyof Palette;
+
+const light: Palette = {
+  background: '#F5F5FA',
+  surface: '#FFFFFF',
+  surfaceVariant: '#ECECF4',
+  outlineVariant: '#E0E0EC',
+  outline: '#82849C',
+  onSurface: '#15162C',
+  onSurfaceVariant: '#55576F',
+  primary: '#FFB224',
+  onPrimary: '#1E1400',
+  primaryText: '#855400',
+  appointment: '#5744D1',
+  severityMild: '#08706A',
+  severityModerate: '#8F5B00',
+  severitySevere: '#B03C2C',
+  error: '#BB2237',
+  onError: '#FFFFFF',
+  severityMildFill: '#12A196',
+  severityModerateFill: '#D27E00',
+  severitySevereFill: '#E8604C',
+  ambientGlow: '#8F7BFF',
+  scrim: '#15162C73',
+};
+
+const highContrast: Palette = {
+  background: '#000000',
+  surface: '#000000',
+  surfaceVariant: '#141414',
+  outlineVariant: '#FFFFFF',
+  outline: '#FFFFFF',
+  onSurface: '#FFFFFF',
+  onSurfaceVariant: '#EDEDED',
+  primary: '#FFE14D',
+  onPrimary: '#000000',
+  primaryText: '#FFE14D',
+  appointment: '#D2CBFF',
+  severityMild: '#7CF5E9',
+  severityModerate: '#FFE14D',
+  severitySevere: '#FFB4A8',
+  error: '#FFADB5',
+  onError: '#000000',
+  severityMildFill: '#7CF5E9',
+  severityModerateFill: '#FFE14D',
+  severitySevereFill: '#FFB4A8',
+  ambientGlow: '#000000',
+  scrim: '#000000D9',
+};
+
+export const PALETTES = { light, dark, highContrast };
