@@ -1,0 +1,80 @@
+import { array, boolean, object, string, type ObjectSchema } from 'yup';
+import {
+  finiteNumberSchema,
+  idSchema,
+  labelSchema,
+  localDateSchema,
+  localTimeSchema,
+  textSchema,
+} from '../records/fieldSchemas';
+import type { LocalDate, LocalTime } from '../time/localDate';
+import { scheduleSchema, type Schedule } from './schedule';
+
+export const DOSE_UNITS = [
+  'mg',
+  'µg',
+  'mL',
+  'IU',
+  'tablet',
+  'capsule',
+  'drops',
+  'puffs',
+  'ampoule',
+  'injection',
+  'unit',
+] as const;
+export type DoseUnit = (typeof DOSE_UNITS)[number];
+
+export interface Treatment {
+  id: string;
+  name: string;
+  dose: number | null;
+  doseUnit: DoseUnit;
+  /** Free text shown beside the schedule, such as "before meals". */
+  frequency: string;
+  schedule: Schedule;
+  startDate: LocalDate;
+  /** The day on which the treatment stops: the last dose is on the day before. */
+  endDate: LocalDate | null;
+  stopReason: string | null;
+  reminderTimes: LocalTime[];
+  isRescue: boolean;
+  expiresOn: LocalDate | null;
+  notes: string;
+}
+
+export const doseAmountSchema = finiteNumberSchema.positive().nullable().default(null);
+export const doseUnitSchema = string().defined().oneOf(DOSE_UNITS);
+
+export const treatmentSchema: ObjectSchema<Treatment> = object({
+  id: idSchema,
+  name: labelSchema,
+  dose: doseAmountSchema,
+  doseUnit: doseUnitSchema,
+  frequency: textSchema,
+  schedule: scheduleSchema,
+  startDate: localDateSchema,
+  endDate: localDateSchema
+    .nullable()
+    .default(null)
+    .test(
+      'notBeforeStart',
+      '${path} must be on or after startDate, received ${originalValue}',
+      (endDate, { parent }) => endDate === null || endDate >= (parent as Treatment).startDate,
+    ),
+  stopReason: string().nullable().default(null),
+  reminderTimes: array(localTimeSchema).defined().default([]),
+  isRescue: boolean().defined().default(false),
+  expiresOn: localDateSchema.nullable().default(null),
+  notes: textSchema,
+}).strict();
+
+/** A treatment is active until its `endDate`, also before its `startDate`. */
+export function isTreatmentActive({ endDate }: Treatment, today: LocalDate): boolean {
+  return endDate === null || endDate > today;
+}
+
+/** A treatment is current when it is active and has started. */
+export function isTreatmentCurrent(treatment: Treatment, today: LocalDate): boolean {
+  return treatment.startDate <= today && isTreatmentActive(treatment, today);
+}

@@ -1,0 +1,20 @@
+import type { AppLifecycle, AppStatus } from '../../src/platform/AppLifecycle';
+
+export class FakeAppLifecycle implements AppLifecycle {
+  readonly appVersion = '1.0.0';
+  isSplashScreenVisible = true;
+  private readonly listeners = new Set<(status: AppStatus) => void>();
+
+  hideSplashScreen(): void {
+    this.isSplashScreenVisible = false;
+  }
+
+  subscribeToStatus(listener: (status: AppStatus) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  emitStatus(status: AppStatus): void {
+    for (const listener of [...this.listeners]) listener(status);
+  }
+}

@@ -1,0 +1,17 @@
+import type { Authenticator } from '../../src/platform/Authenticator';
+
+export class FakeAuthenticator implements Authenticator {
+  hasPasscode = true;
+  isOwnerPresent = true;
+  promptCount = 0;
+
+  async canAuthenticate(): Promise<boolean> {
+    return this.hasPasscode;
+  }
+
+  async authenticateOwner(): Promise<'authenticated' | 'rejected' | 'unavailable'> {
+    if (!this.hasPasscode) return 'unavailable';
+    this.promptCount += 1;
+    return this.isOwnerPresent ? 'authenticated' : 'rejected';
+  }
+}

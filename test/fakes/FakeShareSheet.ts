@@ -1,0 +1,12 @@
+import type { ShareRequest, ShareSheet } from '../../src/platform/ShareSheet';
+
+export class FakeShareSheet implements ShareSheet {
+  isAvailable = true;
+  readonly requests: ShareRequest[] = [];
+
+  async shareFile(request: ShareRequest): Promise<'closed' | 'unavailable'> {
+    if (!this.isAvailable) return 'unavailable';
+    this.requests.push(request);
+    return 'closed';
+  }
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { TextInput } from 'react-native';
+import { toInstant, toLocalDate, toLocalTime } from '../../src/domain/time/localDate';
+import type { DateTimePickerProps, DeviceComponents } from '../../src/platform/DeviceComponents';
+
+/** A text input that takes `YYYY-MM-DD` or `HH:mm`. */
+function FakeDateTimePicker({
+  mode,
+  value,
+  accessibilityLabel,
+  onChange,
+}: DateTimePickerProps): ReactElement {
+  const date = toLocalDate(value);
+  const time = toLocalTime(value);
+  return (
+    <TextInput
+      testID="date-time-picker"
+      aria-label={accessibilityLabel}
+      value={mode === 'date' ? date : time}
+      onChangeText={(text) => onChange(mode === 'date' ? toInstant(text, time) : toInstant(date, text))}
+    />
+  );
+}
+
+export function createFakeComponents(platform: string): DeviceComponents {
+  return {
+    dateTimePicker: {
+      presentation: platform === 'android' ? 'dialog' : 'inline',
+      Component: FakeDateTimePicker,
+    },
+  };
+}
