@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../routes';
+
+export type ReportRoutes = {
+  Report: { appointmentId?: string } | undefined;
+};
+
+export const reportScreens: ScreenMap<keyof ReportRoutes> = {};
