@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { MAX_FONT_SCALE } from '../../theme/metrics';
+import type { ColorToken } from '../../theme/palettes';
+import { FONT_FAMILIES, TEXT_STYLES, type FontWeight, type TextVariant } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  /** Overrides the weight of `variant`. */
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+  /** Gives every digit the same width, for numbers in columns. */
+  isTabular?: boolean;
+  isHeading?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'onSurface',
+  weight,
+  align,
+  isTabular = false,
+  isHeading = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      role={isHeading ? 'heading' : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});

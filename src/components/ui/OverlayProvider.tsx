@@ -1,0 +1,48 @@
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OverlayContext, type OverlayController, type ToastOptions } from './overlay/OverlayContext';
+import { Toast } from './overlay/Toast';
+
+/**
+ * Draws sheets, dialogs and toasts above `children`, and hides all but the top layer from screen readers.
+ * They are ordinary views, because a native modal would also cover the app lock.
+ */
+export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
+  const [layersById, setLayersById] = useState<ReadonlyMap<string, ReactNode>>(new Map());
+  const [toast, setToast] = useState<{ id: number; options: ToastOptions } | null>(null);
+  const hideToast = useCallback(() => setToast(null), []);
+  const controller = useMemo<OverlayController>(
+    () => ({
+      setLayer: (id, content) => setLayersById((layers) => new Map(layers).set(id, content)),
+      removeLayer: (id) =>
+        setLayersById((layers) => new Map([...layers].filter(([layerId]) => layerId !== id))),
+      showToast: (options) => setToast((previousToast) => ({ id: (previousToast?.id ?? 0) + 1, options })),
+    }),
+    [],
+  );
+
+  return (
+    <OverlayContext value={controller}>
+      <View style={styles.root}>
+        <View collapsable={false} aria-hidden={layersById.size > 0} style={styles.root}>
+          {children}
+        </View>
+        {[...layersById].map(([id, content], layerIndex) => (
+          <View
+            key={id}
+            collapsable={false}
+            aria-hidden={layerIndex < layersById.size - 1}
+            style={StyleSheet.absoluteFill}
+          >
+            {content}
+          </View>
+        ))}
+        {toast && <Toast key={toast.id} options={toast.options} onHide={hideToast} />}
+      </View>
+    </OverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import type { Theme } from '../../theme/themes';
+import { useStyles } from '../../theme/useTheme';
+import { ScreenFrame } from './ScreenFrame';
+
+interface SplitViewProps {
+  /** Usually a `TabScreen`. It stays mounted when the window changes size. */
+  list: ReactNode;
+  /** Usually a `StackScreen`, or an `EmptyState` while nothing is selected. Rendered on tablets only. */
+  detail: ReactNode;
+}
+
+export function SplitView({ list, detail }: SplitViewProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const isTablet = useIsTablet();
+  const hasDetail = isTablet && Boolean(detail);
+  return (
+    <ScreenFrame>
+      <View style={styles.panes}>
+        <View style={hasDetail ? styles.listBesideDetail : styles.listAlone}>{list}</View>
+        {hasDetail && <View style={styles.detail}>{detail}</View>}
+      </View>
+    </ScreenFrame>
+  );
+}
+
+function createStyles({ colors, borderWidth }: Theme) {
+  return StyleSheet.create({
+    panes: { flex: 1, flexDirection: 'row' },
+    listAlone: { flex: 1 },
+    listBesideDetail: { width: '42%', minWidth: 350, maxWidth: 440 },
+    detail: { flex: 1, borderLeftWidth: borderWidth, borderLeftColor: colors.outlineVariant },
+  });
+}

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_ROW_HEIGHT, SPACING } from '../../theme/metrics';
+import { AppText } from './AppText';
+import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
+import { ScreenFrame } from './ScreenFrame';
+import { CONTENT_COLUMN_STYLE } from './surfaceStyles';
+
+/** The title is already large, and the header does not scroll away. */
+const MAX_TITLE_SCALE = 1.3;
+
+interface TabScreenProps extends ScreenBodyProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** Stays fixed under the title, such as a `SegmentedControl` or a `SearchField`. */
+  subHeader?: ReactNode;
+}
+
+/** The root screen of a tab. */
+export function TabScreen({
+  title,
+  subtitle,
+  actions,
+  subHeader,
+  ...bodyProps
+}: TabScreenProps): ReactElement {
+  return (
+    <ScreenFrame>
+      <View style={[styles.header, !bodyProps.isFullWidth && CONTENT_COLUMN_STYLE]}>
+        <View style={styles.titleRow}>
+          <View style={styles.titles}>
+            <AppText variant="title" isHeading maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="caption" color="onSurfaceVariant">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {actions}
+        </View>
+        {subHeader}
+      </View>
+      <ScreenBody {...bodyProps} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: SPACING.cardGap,
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.md,
+    paddingBottom: 6,
+  },
+  titleRow: { minHeight: MIN_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titles: { flex: 1, paddingLeft: SPACING.xs },
+});

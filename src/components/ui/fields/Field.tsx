@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../../theme/metrics';
+import { AppText } from '../AppText';
+import { FieldError } from './FieldError';
+
+export interface FieldProps {
+  label: string;
+  /** Keeps `label` as the accessible name only. */
+  isLabelHidden?: boolean;
+  /** A short note opposite the label, such as "Optional". */
+  caption?: string;
+  hint?: string;
+  /** Replaces `hint`. */
+  error?: string;
+}
+
+/** The label, hint and error around any input. */
+export function Field({
+  label,
+  isLabelHidden = false,
+  caption,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <View style={styles.labelRow}>
+          <AppText variant="section" style={styles.label}>
+            {label}
+          </AppText>
+          {caption ? (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {caption}
+            </AppText>
+          ) : null}
+        </View>
+      )}
+      {children}
+      <FieldError message={error} />
+      {hint && !error ? (
+        <AppText variant="caption" color="onSurfaceVariant" style={styles.hint}>
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.xs,
+  },
+  label: { flexGrow: 1, flexShrink: 1 },
+  hint: { paddingHorizontal: SPACING.xs },
+});
