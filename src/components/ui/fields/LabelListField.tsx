@@ -1,12 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { cleanLabel, isSameLabel } from '../../../domain/text/labels';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { Chip } from '../Chip';
 import { ChipGroup } from '../ChipGroup';
 import { IconButton } from '../IconButton';
 import { Field, type FieldProps } from './Field';
 import { InputBox, type InputBoxProps } from './InputBox';
-import { SuggestionChips, toComparisonKey } from './SuggestionChips';
+import { SuggestionChips } from './SuggestionChips';
 
 export interface LabelListFieldProps
   extends FieldProps, Pick<InputBoxProps, 'placeholder' | 'maxLength' | 'ref'> {
@@ -17,7 +18,7 @@ export interface LabelListFieldProps
 }
 
 function includesLabel(labels: readonly string[], label: string): boolean {
-  return labels.some((existingLabel) => toComparisonKey(existingLabel) === toComparisonKey(label));
+  return labels.some((existingLabel) => isSameLabel(existingLabel, label));
 }
 
 function appendLabel(labels: readonly string[], label: string): string[] {
@@ -40,10 +41,10 @@ export function LabelListField({
   // The entry of `value` that stands for the input's text, and has no chip yet.
   const [pendingLabel, setPendingLabel] = useState<string | null>(null);
   const chipLabels = value.filter((label) => label !== pendingLabel);
-  const typedLabel = inputText.trim();
+  const typedLabel = cleanLabel(inputText);
 
   function updateField(nextChipLabels: readonly string[], nextInputText: string): void {
-    const nextLabels = appendLabel(nextChipLabels, nextInputText.trim());
+    const nextLabels = appendLabel(nextChipLabels, cleanLabel(nextInputText));
     setInputText(nextInputText);
     setPendingLabel(nextLabels[nextChipLabels.length] ?? null);
     onChange(nextLabels);

@@ -1,15 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { deduplicateLabels } from '../../../domain/text/labels';
+import { toSearchText } from '../../../domain/text/searchText';
 import { Chip } from '../Chip';
 import { ChipGroup } from '../ChipGroup';
-
-export function toComparisonKey(label: string): string {
-  return label
-    .trim()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
 
 interface SuggestionChipsProps {
   suggestions: readonly string[];
@@ -27,9 +21,9 @@ export function SuggestionChips({
   icon,
   onSelect,
 }: SuggestionChipsProps): ReactElement | null {
-  const queryKey = toComparisonKey(query);
-  const matches = [...new Set(suggestions)]
-    .filter((suggestion) => toComparisonKey(suggestion).includes(queryKey))
+  const searchText = toSearchText(query.trim());
+  const matches = deduplicateLabels(suggestions)
+    .filter((suggestion) => toSearchText(suggestion).includes(searchText))
     .slice(0, maxCount);
   if (matches.length === 0) return null;
   return (
