@@ -1,0 +1,44 @@
+import type { DeviceServices } from '../../platform/DeviceServices';
+import { createTemporaryPath } from '../files/filePaths';
+import type { PrintDocument } from './renderPrintDocument';
+
+export const PDF_MIME_TYPE = 'application/pdf';
+export const PDF_TIMEOUT_MS = 120_000;
+
+export class PdfTimeoutError extends Error {
+  override name = 'PdfTimeoutError';
+}
+
+export class PdfCancelledError extends Error {
+  override name = 'PdfCancelledError';
+}
+
+export function throwIfCancelled(signal?: AbortSignal): void {
+  if (signal?.aborted) throw new PdfCancelledError('signal was aborted');
+}
+
+function waitForPrinter(printing: Promise<void>, signal?: AbortSignal): Promise<void> {
+  let timer: ReturnType<typeof setTimeout>;
+  return new Promise<void>((resolve, reject) => {
+    timer = setTimeout(
+      () => reject(new PdfTimeoutError(`createPdf did not settle within ${PDF_TIMEOUT_MS} ms`)),
+      PDF_TIMEOUT_MS,
+    );
+    signal?.addEventListener('abort', () => reject(new PdfCancelledError('signal was aborted')));
+    printing.then(resolve, reject);
+  }).finally(() => clearTimeout(timer));
+}
+
+/**
+ * Prints `document` to a temporary file named `${baseName}.pdf`, and resolves to its `FileStore` path.
+ * The native renderer cannot be stopped: what it writes after a timeout or an abort goes at the next launch.
+ */
+export async function createPdfFile(
+  { pdfPrinter }: Pick<DeviceServices, 'pdfPrinter'>,
+  { document, baseName, signal }: { document: PrintDocument; baseName: string; signal?: AbortSignal },
+): Promise<string> {
+  throwIfCancelled(signal);
+  const outputPath = createTemporaryPath(`${baseName}.pdf`);
+  await waitForPrinter(pdfPrinter.createPdf({ ...document, outputPath }), signal);
+  return outputPath;
+}
