@@ -32,7 +32,8 @@ const IMAGES = [
 ];
 
 function findChromiumPath(): string {
-  return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  const configuredPath = process.env.CHROMIUM_PATH as string | undefined;
+  return configuredPath ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 }
 
 async function generateIcons(): Promise<void> {

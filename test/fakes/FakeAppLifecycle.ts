@@ -3,10 +3,15 @@ import type { AppLifecycle, AppStatus } from '../../src/platform/AppLifecycle';
 export class FakeAppLifecycle implements AppLifecycle {
   readonly appVersion = '1.0.0';
   isSplashScreenVisible = true;
+  isAppSwitcherHidden = false;
   private readonly listeners = new Set<(status: AppStatus) => void>();
 
   hideSplashScreen(): void {
     this.isSplashScreenVisible = false;
+  }
+
+  setAppSwitcherHidden(isHidden: boolean): void {
+    this.isAppSwitcherHidden = isHidden;
   }
 
   subscribeToStatus(listener: (status: AppStatus) => void): () => void {

@@ -1,0 +1,29 @@
+import './nativeTestSetup';
+
+import { isAvailableAsync, shareAsync } from 'expo-sharing';
+
+import { expoShareSheet } from '../expoShareSheet';
+import { FILES_URI } from './fileSystemMock';
+
+jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }));
+
+const REQUEST = { path: 'report.pdf', mimeType: 'application/pdf', title: 'Report' };
+
+describe('expoShareSheet', () => {
+  it('shares the private file with its type and title', async () => {
+    jest.mocked(isAvailableAsync).mockResolvedValue(true);
+
+    await expoShareSheet.shareFile(REQUEST);
+
+    expect(shareAsync).toHaveBeenCalledWith(`${FILES_URI}/report.pdf`, {
+      mimeType: 'application/pdf',
+      dialogTitle: 'Report',
+    });
+  });
+
+  it('reports a device that cannot share', async () => {
+    jest.mocked(isAvailableAsync).mockResolvedValue(false);
+
+    expect(await expoShareSheet.shareFile(REQUEST)).toBe('unavailable');
+  });
+});
