@@ -29,7 +29,7 @@ export function listTreatmentsInRange(
 ): Promise<Treatment[]> {
   return treatmentTable.selectRecords(
     sql,
-    'WHERE (endDate IS NULL OR endDate >= ?) AND startDate <= ? ORDER BY startDate, name',
+    'WHERE (endDate IS NULL OR endDate >= ?) AND startDate <= ? ORDER BY startDate, name, rowid',
     [startDate, endDate],
   );
 }

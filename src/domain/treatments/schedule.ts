@@ -44,3 +44,8 @@ export const scheduleSchema = lazy((schedule?: Partial<Schedule> | null) => {
   if (schedule?.type === 'interval') return intervalSchema;
   return parameterlessSchema;
 });
+
+/** Returns the seven weekdays starting at `firstWeekday`, where 0 is Sunday. */
+export function listWeekdays(firstWeekday: number): Weekday[] {
+  return [...WEEKDAYS.slice(firstWeekday), ...WEEKDAYS.slice(0, firstWeekday)];
+}

@@ -78,3 +78,8 @@ export function isTreatmentActive({ endDate }: Treatment, today: LocalDate): boo
 export function isTreatmentCurrent(treatment: Treatment, today: LocalDate): boolean {
   return treatment.startDate <= today && isTreatmentActive(treatment, today);
 }
+
+/** Returns the distinct times in order. An as-needed treatment has none, whatever a backup stored. */
+export function listDoseTimes({ schedule, reminderTimes }: Treatment): LocalTime[] {
+  return schedule.type === 'asNeeded' ? [] : [...new Set(reminderTimes)].sort();
+}

@@ -7,6 +7,7 @@ import { emergency } from './emergency';
 import { journal } from './journal';
 import { medicines } from './medicines';
 import { more } from './more';
+import { numbers } from './numbers';
 import { privacy } from './privacy';
 import { profile } from './profile';
 import { reminders } from './reminders';
@@ -25,6 +26,7 @@ export const en = {
   journal,
   medicines,
   more,
+  numbers,
   privacy,
   profile,
   reminders,

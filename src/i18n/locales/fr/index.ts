@@ -8,6 +8,7 @@ import { emergency } from './emergency';
 import { journal } from './journal';
 import { medicines } from './medicines';
 import { more } from './more';
+import { numbers } from './numbers';
 import { privacy } from './privacy';
 import { profile } from './profile';
 import { reminders } from './reminders';
@@ -26,6 +27,7 @@ export const fr: Dictionary = {
   journal,
   medicines,
   more,
+  numbers,
   privacy,
   profile,
   reminders,
