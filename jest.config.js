@@ -15,7 +15,6 @@ const untranspiledPackages = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
-  '@gorhom',
   'lucide-react-native',
   'uuid',
 ];

@@ -10,7 +10,7 @@ import { useServices } from './useServices';
 
 export const SettingsStoreContext = createContext<SettingsStore | null>(null);
 
-function useSettingsStore(): SettingsStore {
+export function useSettingsStore(): SettingsStore {
   return useRequiredContext(SettingsStoreContext, 'SettingsStoreContext');
 }
 

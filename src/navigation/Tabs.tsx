@@ -8,6 +8,7 @@ import { HealthScreen } from '../screens/health/HealthScreen';
 import { JournalScreen } from '../screens/journal/JournalScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -16,6 +17,7 @@ export function Tabs(): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
       screenOptions={{
         headerShown: false,
         tabBarPosition: isTablet ? 'left' : 'bottom',

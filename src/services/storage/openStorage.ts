@@ -20,6 +20,7 @@ export type StorageFailure =
   | 'databaseUnreadable'
   | 'newerSchema'
   | 'storageFull'
+  | 'eraseFailed'
   | 'unexpected';
 
 export function getStorageFailure(error: unknown): StorageFailure {

@@ -1,0 +1,39 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppearanceProvider } from './app/AppearanceProvider';
+import { ErrorBoundary } from './app/ErrorBoundary';
+import { Startup } from './app/Startup';
+import { DeviceContext } from './hooks/useDevice';
+import { SettingsStoreContext } from './hooks/useSettings';
+import type { DeviceComponents } from './platform/DeviceComponents';
+import type { DeviceServices } from './platform/DeviceServices';
+import { createSettingsStore } from './store/settingsStore';
+
+export interface AppProps {
+  services: DeviceServices;
+  components: DeviceComponents;
+}
+
+export function App({ services, components }: AppProps): ReactElement {
+  const device = useMemo(() => ({ ...services, ...components }), [services, components]);
+  const [settingsStore] = useState(createSettingsStore);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <DeviceContext value={device}>
+            <SettingsStoreContext value={settingsStore}>
+              <AppearanceProvider>
+                <ErrorBoundary>
+                  <Startup />
+                </ErrorBoundary>
+              </AppearanceProvider>
+            </SettingsStoreContext>
+          </DeviceContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,40 @@
+import { NavigationContainer, type InitialState } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useMemo, useState, type ReactElement } from 'react';
+import { OverlayProvider } from '../components/ui/OverlayProvider';
+import { createQueryClient } from '../hooks/createQueryClient';
+import { ServicesContext } from '../hooks/useServices';
+import { createNavigationTheme } from '../navigation/createNavigationTheme';
+import { RootStack } from '../navigation/RootStack';
+import type { Services } from '../services/Services';
+import { useTheme } from '../theme/useTheme';
+
+const IMPORT_STATE: InitialState = { routes: [{ name: 'Tabs' }, { name: 'Import' }] };
+const DOCUMENT_TITLE = { enabled: false };
+
+interface MainAppProps {
+  services: Services;
+  shouldOpenImport: boolean;
+}
+
+/** The app once its database is open. */
+export function MainApp({ services, shouldOpenImport }: MainAppProps): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <NavigationContainer
+          theme={navigationTheme}
+          initialState={shouldOpenImport ? IMPORT_STATE : undefined}
+          documentTitle={DOCUMENT_TITLE}
+        >
+          <OverlayProvider>
+            <RootStack />
+          </OverlayProvider>
+        </NavigationContainer>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}
