@@ -1,40 +1,50 @@
-import { isSameLabel } from '../text/labels';
 import type { DateRange, LocalDate } from '../time/localDate';
+import { groupTreatmentChains, isDoseChange } from '../treatments/succession';
 import type { Treatment } from '../treatments/treatment';
 
 export type MedicineChange =
   | { type: 'started' | 'stopped'; date: LocalDate; treatment: Treatment }
-  | { type: 'doseChanged'; date: LocalDate; treatment: Treatment; previousTreatment: Treatment };
+  | {
+      type: 'doseChanged' | 'scheduleChanged';
+      date: LocalDate;
+      treatment: Treatment;
+      previousTreatment: Treatment;
+    };
 
-/**
- * Returns the changes in the range, oldest first. A treatment that starts on the day when another of the
- * same name stops is a dose change. One that stops on its own start day never ran, and is no change.
- */
+/** A late injection that moves `anchorDate`, or a dose moved to another hour, is the same rate. */
+function getDoseRateKey({ schedule, reminderTimes, frequency }: Treatment): string {
+  const weekdayCount = schedule.type === 'weekly' ? schedule.weekdays.length : null;
+  const intervalDays = schedule.type === 'interval' ? schedule.intervalDays : null;
+  return JSON.stringify([schedule.type, weekdayCount, intervalDays, reminderTimes.length, frequency]);
+}
+
+function listStartChanges(treatment: Treatment, previousTreatment: Treatment | undefined): MedicineChange[] {
+  const date = treatment.startDate;
+  if (!previousTreatment) return [{ type: 'started', date, treatment }];
+  if (isDoseChange({ predecessor: previousTreatment, successor: treatment })) {
+    return [{ type: 'doseChanged', date, treatment, previousTreatment }];
+  }
+  const hasSameRate = getDoseRateKey(previousTreatment) === getDoseRateKey(treatment);
+  return hasSameRate ? [] : [{ type: 'scheduleChanged', date, treatment, previousTreatment }];
+}
+
+function listChainChanges(chain: readonly Treatment[]): MedicineChange[] {
+  // A treatment that was replaced on its first day is a correction, not a step of its own.
+  const steps = chain.filter(
+    ({ startDate, endDate }, index) => startDate !== endDate || index === chain.length - 1,
+  );
+  const changes = steps.flatMap((treatment, index) => listStartChanges(treatment, steps[index - 1]));
+  const treatment = steps.at(-1);
+  return treatment?.endDate ? [...changes, { type: 'stopped', date: treatment.endDate, treatment }] : changes;
+}
+
+/** Returns the changes in the range, oldest first. */
 export function listMedicineChanges(
   { startDate, endDate }: DateRange,
   treatments: readonly Treatment[],
 ): MedicineChange[] {
-  const courses = treatments.filter((treatment) => treatment.startDate !== treatment.endDate);
-  const coursesWithoutSuccessor = new Set(courses);
-  const changes: MedicineChange[] = [];
-
-  for (const treatment of courses) {
-    const date = treatment.startDate;
-    const previousTreatment = [...coursesWithoutSuccessor].find(
-      (candidate) => candidate.endDate === date && isSameLabel(candidate.name, treatment.name),
-    );
-    if (previousTreatment) {
-      coursesWithoutSuccessor.delete(previousTreatment);
-      changes.push({ type: 'doseChanged', date, treatment, previousTreatment });
-    } else {
-      changes.push({ type: 'started', date, treatment });
-    }
-  }
-  for (const treatment of coursesWithoutSuccessor) {
-    if (treatment.endDate !== null) changes.push({ type: 'stopped', date: treatment.endDate, treatment });
-  }
-
-  return changes
+  return groupTreatmentChains(treatments)
+    .flatMap(listChainChanges)
     .filter(({ date }) => date >= startDate && date <= endDate)
     .sort((first, second) => first.date.localeCompare(second.date));
 }
