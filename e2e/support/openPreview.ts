@@ -1,0 +1,31 @@
+import type { BrowserContextOptions, Page } from '@playwright/test';
+import type { PreviewOptions } from '../../dev/scenarios/parsePreviewOptions';
+import { PREVIEW_ORIGIN } from '../../dev/scripts/previewServer';
+import { PHONE } from './variants';
+
+export const STEP_TIMEOUT_MS = 15_000;
+const LOAD_TIMEOUT_MS = 45_000;
+const EXPO_OVERLAY_SELECTOR = '.__expo_fast_refresh, #error-toast, #error-overlay';
+
+export const BASE_CONTEXT_OPTIONS = {
+  baseURL: PREVIEW_ORIGIN,
+  viewport: PHONE.viewport,
+  locale: 'en-GB',
+  timezoneId: 'Europe/Paris',
+} satisfies BrowserContextOptions;
+
+/** The preview's query parameters. `scenario` is a comma-separated list, such as `sample,offline`. */
+export interface PreviewQuery extends Pick<PreviewOptions, 'theme' | 'language' | 'time'> {
+  scenario?: string;
+  count?: number;
+}
+
+/** Resolves when the app has hidden its splash screen. An empty query opens the persistent storage. */
+export async function openPreview(page: Page, query: PreviewQuery = {}): Promise<void> {
+  const parameters = Object.entries(query)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => [name, String(value)]);
+  await page.goto(`/?${new URLSearchParams(parameters).toString()}`, { timeout: LOAD_TIMEOUT_MS });
+  await page.addStyleTag({ content: `${EXPO_OVERLAY_SELECTOR} { display: none !important }` });
+  await page.locator('body[data-ready]').waitFor({ state: 'attached', timeout: LOAD_TIMEOUT_MS });
+}
