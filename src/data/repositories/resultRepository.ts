@@ -1,6 +1,6 @@
 import type { Result } from '../../domain/results/result';
 import { getLabelKey } from '../../domain/text/labels';
-import type { DateRange } from '../../domain/time/localDate';
+import type { DateRange, LocalDate } from '../../domain/time/localDate';
 import type { SqlExecutor } from '../../platform/DatabaseDriver';
 import { RecordTable } from '../db/RecordTable';
 
@@ -30,4 +30,18 @@ export function listResultsInRange(sql: SqlExecutor, { startDate, endDate }: Dat
     startDate,
     endDate,
   ]);
+}
+
+/** Returns the last result before `date` that has the test name and the sample context of `result`. */
+export async function findComparableResultBefore(
+  sql: SqlExecutor,
+  { testName, sampleContext }: Result,
+  date: LocalDate,
+): Promise<Result | null> {
+  const [result] = await resultTable.selectRecords(
+    sql,
+    'WHERE testKey = ? AND takenOn < ? AND sampleContext IS ? ORDER BY takenOn DESC, takenTime DESC LIMIT 1',
+    [getLabelKey(testName), date, sampleContext],
+  );
+  return result ?? null;
 }

@@ -1,1 +1,31 @@
-export const profile = {};
+export const profile = {
+  fields: {
+    fullName: 'Full name',
+    birthDate: 'Date of birth',
+    sex: 'Sex',
+    bloodGroup: 'Blood group',
+    weightKg: 'Weight',
+    diagnosis: 'Diagnosis',
+    diagnosisDate: 'Date of diagnosis',
+    diagnosisDetails: 'Diagnosis details',
+    history: 'Medical history',
+    allergies: 'Allergies',
+    triggers: 'Known triggers',
+    medicinesToAvoid: 'Medicines to avoid',
+    medicinesTolerated: 'Medicines tolerated',
+    emergencyNotes: 'Emergency notes',
+    emergencyContacts: 'Emergency contacts',
+  },
+  sexes: {
+    female: 'Female',
+    male: 'Male',
+    other: 'Other',
+  },
+  diagnoses: {
+    systemicMastocytosis: 'Systemic mastocytosis',
+    cutaneousMastocytosis: 'Cutaneous mastocytosis',
+    mcas: 'Mast cell activation syndrome (MCAS)',
+    other: 'Other diagnosis',
+  },
+  noneRecorded: 'None recorded',
+};

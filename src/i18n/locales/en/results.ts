@@ -1,1 +1,7 @@
-export const results = {};
+export const results = {
+  sampleContexts: {
+    baseline: 'Baseline',
+    reaction: 'During a reaction',
+  },
+  referenceRange: 'Reference range',
+};
