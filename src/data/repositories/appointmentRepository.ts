@@ -41,3 +41,35 @@ export function listUpcomingAppointments(sql: SqlExecutor, startTime: Date): Pro
     [startTime.getTime()],
   );
 }
+
+/** Returns the latest appointments that `listUpcomingAppointments` omits. A null `doctorId` matches all. */
+export function listPastAppointments(
+  sql: SqlExecutor,
+  { endTime, doctorId, limit }: { endTime: Date; doctorId: string | null; limit: number },
+): Promise<Appointment[]> {
+  const doctorFilter = doctorId === null ? '' : 'doctorId = ? AND';
+  return appointmentTable.selectRecords(
+    sql,
+    `WHERE ${doctorFilter} (startsAtMs < ? OR status <> 'upcoming') ORDER BY startsAtMs DESC LIMIT ?`,
+    [...(doctorId === null ? [] : [doctorId]), endTime.getTime(), limit],
+  );
+}
+
+/** Returns the last done appointment before `endTime` with `doctorId`, else with any doctor. */
+export async function findLastVisit(
+  sql: SqlExecutor,
+  endTime: Date,
+  doctorId: string | null,
+): Promise<Appointment | null> {
+  const lastVisitClause = "status = 'done' AND startsAtMs < ? ORDER BY startsAtMs DESC LIMIT 1";
+  const [sameDoctorVisit] = await appointmentTable.selectRecords(
+    sql,
+    `WHERE doctorId = ? AND ${lastVisitClause}`,
+    [doctorId, endTime.getTime()],
+  );
+  if (sameDoctorVisit) return sameDoctorVisit;
+  const [anyDoctorVisit] = await appointmentTable.selectRecords(sql, `WHERE ${lastVisitClause}`, [
+    endTime.getTime(),
+  ]);
+  return anyDoctorVisit ?? null;
+}

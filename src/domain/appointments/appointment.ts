@@ -1,4 +1,5 @@
 import { array, boolean, number, object, string, type ObjectSchema } from 'yup';
+import type { Doctor } from '../doctors/doctor';
 import { idSchema, labelSchema, textSchema, timestampSchema } from '../records/fieldSchemas';
 import type { Timestamp } from '../time/timestamp';
 
@@ -28,16 +29,26 @@ export interface Appointment {
   visitNotes: string;
 }
 
+export const reminderMinutesSchema = number<ReminderMinutes>()
+  .oneOf(REMINDER_OFFSETS_MINUTES)
+  .nullable()
+  .default(null);
+
 export const appointmentSchema: ObjectSchema<Appointment> = object({
   id: idSchema,
   doctorId: idSchema.nullable().default(null),
   title: textSchema,
   startsAt: timestampSchema,
   place: textSchema,
-  reminderMinutes: number<ReminderMinutes>().oneOf(REMINDER_OFFSETS_MINUTES).nullable().default(null),
+  reminderMinutes: reminderMinutesSchema,
   prepItems: array(object({ id: idSchema, text: labelSchema, done: boolean().defined() }).defined())
     .defined()
     .default([]),
   status: string().defined().oneOf(APPOINTMENT_STATUSES),
   visitNotes: textSchema,
 }).strict();
+
+export interface AppointmentWithDoctor extends Appointment {
+  /** Null when `doctorId` is null or the doctor was deleted. */
+  doctor: Doctor | null;
+}

@@ -86,6 +86,7 @@ CREATE TABLE appointments (
   startsAtMs INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX appointmentsByInstant ON appointments (startsAtMs);
+CREATE INDEX appointmentsByDoctor ON appointments (doctorId, startsAtMs);
 
 CREATE TABLE treatments (
   id TEXT PRIMARY KEY,

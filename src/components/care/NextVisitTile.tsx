@@ -1,0 +1,44 @@
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getLocalStart } from '../../domain/appointments/appointmentTime';
+import { useFutureAppointments } from '../../hooks/care/useAppointments';
+import { useToday } from '../../hooks/useCurrentTime';
+import { useLocalization } from '../../hooks/useLocalization';
+import { formatRelativeDate } from '../../i18n/formatRelativeDate';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { FigureTile } from '../ui/FigureTile';
+
+/** Renders nothing without a future appointment. */
+export function NextVisitTile(): ReactElement | null {
+  const localization = useLocalization();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const [appointment] = useFutureAppointments();
+  if (!appointment) return null;
+
+  const { date, time } = getLocalStart(appointment);
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  const dateText = formatRelativeDate(
+    localization,
+    date,
+    today,
+    isThisYear ? 'shortWeekdayDayMonth' : 'medium',
+  );
+  return (
+    <View style={styles.tile}>
+      <FigureTile
+        variant="summary"
+        icon={Stethoscope}
+        iconColor="appointment"
+        label={localization.text.care.appointments.nextVisit}
+        value={`${dateText} · ${localization.formatTime(time)}`}
+        onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import { toLocalDate, toLocalTime, type LocalDate, type LocalTime } from '../time/localDate';
+import { toEpochMs } from '../time/timestamp';
+import type { Appointment, AppointmentStatus } from './appointment';
+
+/** `started` is an appointment whose time has passed and that is not yet marked done or cancelled. */
+export type AppointmentPhase = AppointmentStatus | 'started';
+
+const MINUTE_MS = 60_000;
+
+/** Returns the day and time of `startsAt` in the device's current zone. */
+export function getLocalStart({ startsAt }: Pick<Appointment, 'startsAt'>): {
+  date: LocalDate;
+  time: LocalTime;
+} {
+  const instant = new Date(toEpochMs(startsAt));
+  return { date: toLocalDate(instant), time: toLocalTime(instant) };
+}
+
+export function getAppointmentPhase({ status, startsAt }: Appointment, currentTime: Date): AppointmentPhase {
+  return status === 'upcoming' && toEpochMs(startsAt) <= currentTime.getTime() ? 'started' : status;
+}
+
+/** False for an appointment without a reminder. */
+export function isReminderTimePast(
+  { startsAt, reminderMinutes }: Pick<Appointment, 'startsAt' | 'reminderMinutes'>,
+  currentTime: Date,
+): boolean {
+  return (
+    reminderMinutes !== null && toEpochMs(startsAt) - reminderMinutes * MINUTE_MS <= currentTime.getTime()
+  );
+}

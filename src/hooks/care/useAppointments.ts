@@ -1,0 +1,73 @@
+import { keepPreviousData, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import type { Appointment, AppointmentWithDoctor } from '../../domain/appointments/appointment';
+import { getAppointmentPhase } from '../../domain/appointments/appointmentTime';
+import type { VisitPeriod } from '../../domain/appointments/visitPeriod';
+import {
+  findAppointment,
+  listAppointmentsFrom,
+  loadAppointmentLists,
+  type AppointmentLists,
+} from '../../services/appointments/appointmentQueries';
+import {
+  deleteAppointment,
+  saveAppointment,
+  setAppointmentStatus,
+  type SaveAppointmentInput,
+  type StatusChange,
+} from '../../services/appointments/appointmentService';
+import { loadVisitPeriod } from '../../services/appointments/loadVisitPeriod';
+import { useCurrentTime, useToday } from '../useCurrentTime';
+import { useServiceMutation } from '../useServiceMutation';
+import { useServiceQuery } from '../useServiceQuery';
+
+/** The data is null when `appointmentId` is absent or names no appointment. */
+export function useAppointment(
+  appointmentId: string | undefined,
+): UseQueryResult<AppointmentWithDoctor | null> {
+  return useServiceQuery(['appointment', appointmentId], async (services) =>
+    appointmentId === undefined ? null : findAppointment(services, appointmentId),
+  );
+}
+
+export function useAppointmentLists(
+  doctorId: string | null,
+  pastLimit: number,
+): UseQueryResult<AppointmentLists> {
+  const options = { today: useToday(), doctorId, pastLimit };
+  return useServiceQuery(
+    ['appointmentLists', options],
+    (services) => loadAppointmentLists(services, options),
+    {
+      placeholderData: keepPreviousData,
+    },
+  );
+}
+
+/** Returns the appointments that have not started, soonest first. The list is empty while it loads. */
+export function useFutureAppointments(): AppointmentWithDoctor[] {
+  const today = useToday();
+  const currentTime = useCurrentTime();
+  const { data: appointments = [] } = useServiceQuery(['appointmentsFrom', today], (services) =>
+    listAppointmentsFrom(services, today),
+  );
+  return appointments.filter((appointment) => getAppointmentPhase(appointment, currentTime) === 'upcoming');
+}
+
+export function useVisitPeriod(appointment: Appointment): UseQueryResult<VisitPeriod> {
+  const { doctorId, startsAt } = appointment;
+  return useServiceQuery(['visitPeriod', doctorId, startsAt, useToday()], (services) =>
+    loadVisitPeriod(services, appointment),
+  );
+}
+
+export function useSaveAppointment(): UseMutationResult<string, Error, SaveAppointmentInput> {
+  return useServiceMutation(saveAppointment);
+}
+
+export function useSetAppointmentStatus(): UseMutationResult<void, Error, StatusChange> {
+  return useServiceMutation(setAppointmentStatus);
+}
+
+export function useDeleteAppointment(): UseMutationResult<void, Error, string> {
+  return useServiceMutation(deleteAppointment);
+}
