@@ -1,5 +1,4 @@
 /** Renders the app icons and splash images into assets/images. Run it with `npm run generate-icons`. */
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
@@ -11,6 +10,7 @@ import {
   createSvg,
   MONOCHROME_MARK,
 } from '../../src/components/brand/markArtwork';
+import { getChromiumLaunchOptions } from './chromium';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/images');
 const CENTER = CANVAS_SIZE / 2;
@@ -31,13 +31,8 @@ const IMAGES = [
   { name: 'splash-dark', size: 720, artwork: scaleArtwork(COLOR_MARK, 0.9) },
 ];
 
-function findChromiumPath(): string {
-  const configuredPath = process.env.CHROMIUM_PATH as string | undefined;
-  return configuredPath ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-}
-
 async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: findChromiumPath() });
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const page = await browser.newPage();
     for (const { name, size, artwork } of IMAGES) {
