@@ -9,6 +9,7 @@ import { DeviceContext } from './hooks/useDevice';
 import { SettingsStoreContext } from './hooks/useSettings';
 import type { DeviceComponents } from './platform/DeviceComponents';
 import type { DeviceServices } from './platform/DeviceServices';
+import { trackSystemDialogs } from './services/privacy/trackSystemDialogs';
 import { createSettingsStore } from './store/settingsStore';
 
 export interface AppProps {
@@ -17,7 +18,10 @@ export interface AppProps {
 }
 
 export function App({ services, components }: AppProps): ReactElement {
-  const device = useMemo(() => ({ ...services, ...components }), [services, components]);
+  const device = useMemo(() => {
+    const { trackedServices, isSystemDialogOpen } = trackSystemDialogs(services);
+    return { ...trackedServices, ...components, isSystemDialogOpen };
+  }, [services, components]);
   const [settingsStore] = useState(createSettingsStore);
   return (
     <GestureHandlerRootView>

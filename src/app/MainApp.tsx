@@ -8,6 +8,7 @@ import { createNavigationTheme } from '../navigation/createNavigationTheme';
 import { RootStack } from '../navigation/RootStack';
 import type { Services } from '../services/Services';
 import { useTheme } from '../theme/useTheme';
+import { AppLockGate } from './AppLockGate';
 
 const IMPORT_STATE: InitialState = { routes: [{ name: 'Tabs' }, { name: 'Import' }] };
 const DOCUMENT_TITLE = { enabled: false };
@@ -30,9 +31,11 @@ export function MainApp({ services, shouldOpenImport }: MainAppProps): ReactElem
           initialState={shouldOpenImport ? IMPORT_STATE : undefined}
           documentTitle={DOCUMENT_TITLE}
         >
-          <OverlayProvider>
-            <RootStack />
-          </OverlayProvider>
+          <AppLockGate>
+            <OverlayProvider>
+              <RootStack />
+            </OverlayProvider>
+          </AppLockGate>
         </NavigationContainer>
       </QueryClientProvider>
     </ServicesContext>

@@ -3,7 +3,10 @@ import type { DeviceComponents } from '../platform/DeviceComponents';
 import type { DeviceServices } from '../platform/DeviceServices';
 import { useRequiredContext } from './useRequiredContext';
 
-export type Device = DeviceServices & DeviceComponents;
+export interface Device extends DeviceServices, DeviceComponents {
+  /** True while a picker, share sheet or prompt that the app opened is showing. */
+  isSystemDialogOpen: () => boolean;
+}
 
 export const DeviceContext = createContext<Device | null>(null);
 

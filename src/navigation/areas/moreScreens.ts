@@ -1,3 +1,5 @@
+import { AboutScreen } from '../../screens/more/AboutScreen';
+import { PrivacyScreen } from '../../screens/more/PrivacyScreen';
 import type { ScreenMap } from '../routes';
 
 export type MoreRoutes = {
@@ -5,4 +7,4 @@ export type MoreRoutes = {
   About: undefined;
 };
 
-export const moreScreens: ScreenMap<keyof MoreRoutes> = {};
+export const moreScreens: ScreenMap<keyof MoreRoutes> = { Privacy: PrivacyScreen, About: AboutScreen };

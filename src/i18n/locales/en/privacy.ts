@@ -1,1 +1,25 @@
-export const privacy = {};
+export const privacy = {
+  title: 'Privacy',
+  accessSection: 'Who can see your journal',
+  appLock: 'App lock',
+  appLockHint: 'Asks for your face, fingerprint or passcode',
+  appLockOn: 'App lock on',
+  appLockOff: 'App lock off',
+  enablePrompt: 'Turn on the app lock',
+  passcodeRequired: 'Set a passcode in this device’s settings first, then turn on the app lock.',
+  cardWhenLocked: 'Emergency card when locked',
+  cardWhenLockedHint: 'Anyone who opens Mastlight can read the card',
+  hideDetails: 'Hide notification details',
+  hideDetailsHint: 'Reminders name no medicine, doctor or place',
+  dataSection: 'Your data',
+  erase: 'Erase all data',
+  eraseHint: 'Leaves Mastlight as it was when new',
+  eraseWarning:
+    'Every observation, photo, medicine, reminder, result, appointment and document on this device is deleted, along with your profile. Only a backup that you saved elsewhere can bring them back.',
+  eraseWord: 'ERASE',
+  eraseConfirm: 'Erase everything',
+  typeToConfirm: (word: string): string => `Type ${word} to confirm`,
+  lockedTitle: 'Mastlight is locked',
+  unlock: 'Unlock',
+  unlockPrompt: 'Unlock Mastlight',
+};

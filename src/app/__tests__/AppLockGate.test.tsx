@@ -1,0 +1,80 @@
+import { act, screen } from '@testing-library/react-native';
+import { createTestDevice } from '../../../test/createTestDevice';
+import { pressControl, renderApp } from '../../../test/renderApp';
+
+async function launchWithLock(authenticatorState = {}, settings = {}) {
+  const device = createTestDevice();
+  Object.assign(device.authenticator, authenticatorState);
+  await renderApp({ device, records: { settings: { isAppLockEnabled: true, ...settings } } });
+  return device;
+}
+
+async function launchUnlocked() {
+  const device = await launchWithLock();
+  await screen.findByRole('tab', { name: 'Journal' });
+  device.authenticator.isOwnerPresent = false;
+  return device;
+}
+
+async function emitStatuses(device, ...statuses) {
+  for (const status of statuses) await act(async () => device.appLifecycle.emitStatus(status));
+}
+
+function queryJournalTab() {
+  return screen.queryByRole('tab', { name: 'Journal' });
+}
+
+it('hides the journal at launch when authentication is rejected', async () => {
+  await launchWithLock({ isOwnerPresent: false });
+
+  expect(screen.getByRole('heading', { name: 'Mastlight is locked' })).toBeOnTheScreen();
+  expect(queryJournalTab()).toBeNull();
+});
+
+it('opens on a second attempt', async () => {
+  const device = await launchWithLock({ isOwnerPresent: false });
+  device.authenticator.isOwnerPresent = true;
+
+  await pressControl('Unlock');
+
+  expect(await screen.findByRole('tab', { name: 'Journal' })).toBeOnTheScreen();
+});
+
+it('opens on a device whose passcode was removed', async () => {
+  await launchWithLock({ hasPasscode: false });
+
+  expect(await screen.findByRole('tab', { name: 'Journal' })).toBeOnTheScreen();
+});
+
+it('hides the journal from the app switcher', async () => {
+  const device = await launchUnlocked();
+
+  await emitStatuses(device, 'inactive');
+
+  expect(queryJournalTab()).toBeNull();
+  expect(device.appLifecycle.isAppSwitcherHidden).toBe(true);
+});
+
+it('stays unlocked after a system prompt', async () => {
+  const device = await launchUnlocked();
+
+  await emitStatuses(device, 'inactive', 'active');
+
+  expect(queryJournalTab()).toBeOnTheScreen();
+});
+
+it('locks after the user leaves the app', async () => {
+  const device = await launchUnlocked();
+
+  await emitStatuses(device, 'background', 'active');
+
+  expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
+});
+
+it('does not prompt again when its own prompt is cancelled', async () => {
+  const device = await launchWithLock({ isOwnerPresent: false });
+
+  await emitStatuses(device, 'inactive', 'active');
+
+  expect(device.authenticator.promptCount).toBe(1);
+});

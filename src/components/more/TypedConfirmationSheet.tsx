@@ -1,0 +1,57 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { isSameLabel } from '../../domain/text/labels';
+import { useLocalization } from '../../hooks/useLocalization';
+import { Button } from '../ui/Button';
+import { TextField } from '../ui/fields/TextField';
+import { Sheet } from '../ui/Sheet';
+
+interface TypedConfirmationSheetProps {
+  title: string;
+  /** The word to type. Case and surrounding spaces do not matter. */
+  expectedWord: string;
+  confirmLabel: string;
+  isBusy?: boolean;
+  onConfirm: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Guards an action that cannot be undone. It is open while mounted. */
+export function TypedConfirmationSheet({
+  title,
+  expectedWord,
+  confirmLabel,
+  isBusy,
+  onConfirm,
+  onClose,
+  children,
+}: TypedConfirmationSheetProps): ReactElement {
+  const { privacy } = useLocalization().text;
+  const [typedWord, setTypedWord] = useState('');
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={title}
+      footer={
+        <Button
+          variant="dangerFilled"
+          label={confirmLabel}
+          isBusy={isBusy}
+          isDisabled={!isSameLabel(typedWord, expectedWord)}
+          onPress={onConfirm}
+        />
+      }
+    >
+      {children}
+      <TextField
+        label={privacy.typeToConfirm(expectedWord)}
+        value={typedWord}
+        onChangeText={setTypedWord}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+    </Sheet>
+  );
+}
