@@ -1,4 +1,5 @@
 import type { Observation } from '../../domain/observations/observation';
+import { getLabelKey } from '../../domain/text/labels';
 import { toSearchText } from '../../domain/text/searchText';
 import type { DateRange } from '../../domain/time/localDate';
 import { getRecordedDate, toEpochMs } from '../../domain/time/timestamp';
@@ -25,6 +26,8 @@ export const observationTable = new RecordTable<Observation>({
     occurredAtMs: ({ occurredAt }) => toEpochMs(occurredAt),
     recordedDate: ({ occurredAt }) => getRecordedDate(occurredAt),
     searchText: ({ symptoms, triggers, notes }) => toSearchText([...symptoms, ...triggers, notes].join('\n')),
+    symptomKeys: ({ symptoms }) => JSON.stringify(symptoms.map(getLabelKey)),
+    triggerKeys: ({ triggers }) => JSON.stringify(triggers.map(getLabelKey)),
   },
 });
 
@@ -38,4 +41,9 @@ export function listObservationsInRange(
     'INDEXED BY observationsByDate WHERE recordedDate BETWEEN ? AND ? ORDER BY occurredAtMs, id',
     [startDate, endDate],
   );
+}
+
+/** Returns the `maxCount` latest observations, newest first. */
+export function listLatestObservations(sql: SqlExecutor, maxCount: number): Promise<Observation[]> {
+  return observationTable.selectRecords(sql, 'ORDER BY occurredAtMs DESC, id DESC LIMIT ?', [maxCount]);
 }

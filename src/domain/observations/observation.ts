@@ -11,6 +11,8 @@ import type { Timestamp } from '../time/timestamp';
 export const MAX_NOTES_LENGTH = 2000;
 export const MAX_PHOTO_COUNT = 10;
 
+export const MOODS = [1, 2, 3, 4, 5];
+
 export const SERIOUS_EVENTS = ['anaphylaxis', 'fainting', 'emergencyCare'] as const;
 export type SeriousEvent = (typeof SERIOUS_EVENTS)[number];
 
@@ -32,6 +34,13 @@ export interface Observation {
   updatedAt: Timestamp;
 }
 
+type DetailFields = Pick<Observation, 'symptoms' | 'severity' | 'mood' | 'notes'>;
+
+export function hasDetail({ symptoms, severity, mood, notes }: DetailFields): boolean {
+  // yup calls this before it checks the fields, so they may still have any type.
+  return String(symptoms) !== '' || severity !== null || mood !== null || String(notes).trim() !== '';
+}
+
 export const observationSchema: ObjectSchema<Observation> = object({
   id: idSchema,
   occurredAt: timestampSchema,
@@ -47,10 +56,4 @@ export const observationSchema: ObjectSchema<Observation> = object({
   updatedAt: timestampSchema,
 })
   .strict()
-  .test(
-    'hasDetail',
-    'one of symptoms, severity, mood and notes is required',
-    // yup runs this test before the field tests, so the fields may still have any type.
-    ({ symptoms, severity, mood, notes }) =>
-      String(symptoms) !== '' || severity !== null || mood !== null || String(notes).trim() !== '',
-  );
+  .test('hasDetail', 'one of symptoms, severity, mood and notes is required', hasDetail);

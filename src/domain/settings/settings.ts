@@ -21,6 +21,8 @@ export interface Settings extends PortableSettings {
   isAppLockEnabled: boolean;
   shouldShowEmergencyCardWhenLocked: boolean;
   lastExportedAt: Timestamp | null;
+  /** Cleared by the first deletion of a frequent symptom, so that it never returns as a suggested chip. */
+  shouldSuggestSymptoms: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -30,4 +32,5 @@ export const DEFAULT_SETTINGS: Settings = {
   isAppLockEnabled: false,
   shouldShowEmergencyCardWhenLocked: false,
   lastExportedAt: null,
+  shouldSuggestSymptoms: true,
 };

@@ -12,6 +12,10 @@ export function isSameLabel(firstLabel: string, secondLabel: string): boolean {
   return getLabelKey(firstLabel) === getLabelKey(secondLabel);
 }
 
+export function includesLabel(labels: readonly string[], label: string): boolean {
+  return labels.some((existingLabel) => isSameLabel(existingLabel, label));
+}
+
 /** Cleans the labels, drops blank ones, and keeps the first spelling of each. */
 export function deduplicateLabels(labels: readonly string[]): string[] {
   const labelsByKey = new Map<string, string>();

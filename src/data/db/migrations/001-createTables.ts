@@ -26,7 +26,9 @@ CREATE TABLE observations (
 
   occurredAtMs INTEGER NOT NULL,
   recordedDate TEXT NOT NULL,
-  searchText TEXT NOT NULL
+  searchText TEXT NOT NULL,
+  symptomKeys TEXT NOT NULL,
+  triggerKeys TEXT NOT NULL
 ) STRICT;
 CREATE INDEX observationsByInstant ON observations (occurredAtMs, id);
 CREATE INDEX observationsByDate ON observations (recordedDate);

@@ -1,0 +1,28 @@
+import { splitDuration } from '../domain/observations/duration';
+import type { ObservationContent } from '../domain/observations/observationForm';
+import type { Localization } from './createLocalization';
+
+/** Returns a text such as "1 h 30 min". */
+export function formatDuration({ text }: Localization, durationMinutes: number): string {
+  const { hours, minutes } = splitDuration(durationMinutes);
+  if (hours === 0) return text.journal.minuteCount(minutes);
+  const hourText = text.journal.hourCount(hours);
+  return minutes === 0 ? hourText : `${hourText} ${text.journal.minuteCount(minutes)}`;
+}
+
+const MAX_PREVIEW_LENGTH = 120;
+
+export function formatNotesPreview(notes: string): string {
+  const characters = [...notes.trim().replace(/\s+/g, ' ')];
+  const preview = characters.slice(0, MAX_PREVIEW_LENGTH).join('');
+  return characters.length > MAX_PREVIEW_LENGTH ? `${preview}…` : preview;
+}
+
+/** Names an observation by its symptoms, or else by its notes, mood or severity. */
+export function formatObservationTitle({ text }: Localization, observation: ObservationContent): string {
+  const { symptoms, notes, mood, severity } = observation;
+  if (symptoms.length > 0) return symptoms.join(', ');
+  if (notes.trim() !== '') return formatNotesPreview(notes);
+  if (mood !== null) return text.journal.moodValue(text.common.moodLabel(mood));
+  return severity === null ? text.journal.observation : text.common.severityValue(severity);
+}

@@ -1,0 +1,136 @@
+import type { Dictionary } from '../en';
+
+export const vocabulary: Dictionary['journal']['vocabulary'] = {
+  commonSymptoms: ['Flush', 'Quaddeln', 'Juckreiz', 'Krämpfe', 'Gehirnnebel', 'Erschöpfung'],
+  commonTriggers: ['Hitze', 'Stress', 'Lebensmittel', 'Anstrengung', 'Duftstoffe', 'Alkohol'],
+  symptomGroups: [
+    {
+      title: 'Haut',
+      labels: [
+        'Flush',
+        'Quaddeln',
+        'Juckreiz',
+        'Schwellung',
+        'Ausschlag',
+        'Hautbrennen',
+        'Striemen nach Kratzen',
+        'Blasen',
+        'Blaue Flecken',
+      ],
+    },
+    {
+      title: 'Verdauung',
+      labels: [
+        'Krämpfe',
+        'Bauchschmerzen',
+        'Durchfall',
+        'Übelkeit',
+        'Erbrechen',
+        'Blähungen',
+        'Sodbrennen',
+        'Verstopfung',
+        'Schluckbeschwerden',
+      ],
+    },
+    {
+      title: 'Herz und Kreislauf',
+      labels: [
+        'Herzrasen',
+        'Herzklopfen',
+        'Schwindel',
+        'Ohnmachtsgefühl',
+        'Niedriger Blutdruck',
+        'Hoher Blutdruck',
+        'Brustschmerzen',
+      ],
+    },
+    {
+      title: 'Atmung',
+      labels: [
+        'Atemnot',
+        'Pfeifende Atmung',
+        'Engegefühl im Hals',
+        'Husten',
+        'Verstopfte Nase',
+        'Laufende Nase',
+        'Heiserkeit',
+      ],
+    },
+    {
+      title: 'Kopf und Stimmung',
+      labels: [
+        'Gehirnnebel',
+        'Kopfschmerzen',
+        'Migräne',
+        'Angst',
+        'Niedergeschlagenheit',
+        'Reizbarkeit',
+        'Schlechter Schlaf',
+        'Vergesslichkeit',
+        'Kribbeln',
+      ],
+    },
+    {
+      title: 'Knochen',
+      labels: ['Knochenschmerzen', 'Gelenkschmerzen', 'Muskelschmerzen', 'Rückenschmerzen'],
+    },
+    {
+      title: 'Allgemein',
+      labels: [
+        'Erschöpfung',
+        'Schwäche',
+        'Schüttelfrost',
+        'Fieber',
+        'Schwitzen',
+        'Juckende Augen',
+        'Häufiger Harndrang',
+        'Appetitlosigkeit',
+      ],
+    },
+  ],
+  triggerGroups: [
+    {
+      title: 'Umgebung',
+      labels: [
+        'Hitze',
+        'Kälte',
+        'Temperaturwechsel',
+        'Sonne',
+        'Heiße Dusche',
+        'Duftstoffe',
+        'Rauch',
+        'Pollen',
+        'Insektenstich',
+      ],
+    },
+    {
+      title: 'Essen und Trinken',
+      labels: [
+        'Lebensmittel',
+        'Alkohol',
+        'Scharfes Essen',
+        'Essensreste',
+        'Fermentiertes',
+        'Meeresfrüchte',
+        'Koffein',
+      ],
+    },
+    {
+      title: 'Körper und Psyche',
+      labels: [
+        'Stress',
+        'Starke Gefühle',
+        'Anstrengung',
+        'Reibung oder Druck',
+        'Schlafmangel',
+        'Infekt',
+        'Periode',
+        'Schmerz',
+      ],
+    },
+    {
+      title: 'Medizinisches',
+      labels: ['Neues Medikament', 'Vergessene Dosis', 'Medizinischer Eingriff', 'Zahnbehandlung'],
+    },
+  ],
+};

@@ -1,0 +1,125 @@
+import type { Dictionary } from '../en';
+
+export const vocabulary: Dictionary['journal']['vocabulary'] = {
+  commonSymptoms: ['Flush', 'Urticaire', 'Démangeaisons', 'Crampes', 'Brouillard mental', 'Fatigue'],
+  commonTriggers: ['Chaleur', 'Stress', 'Aliment', 'Effort physique', 'Parfums', 'Alcool'],
+  symptomGroups: [
+    {
+      title: 'Peau',
+      labels: [
+        'Flush',
+        'Urticaire',
+        'Démangeaisons',
+        'Gonflement',
+        'Éruption cutanée',
+        'Peau qui brûle',
+        'Dermographisme',
+        'Cloques',
+        'Bleus fréquents',
+      ],
+    },
+    {
+      title: 'Digestion',
+      labels: [
+        'Crampes',
+        'Mal de ventre',
+        'Diarrhée',
+        'Nausées',
+        'Vomissements',
+        'Ballonnements',
+        'Brûlures d’estomac',
+        'Constipation',
+        'Difficulté à avaler',
+      ],
+    },
+    {
+      title: 'Cœur',
+      labels: [
+        'Cœur qui s’emballe',
+        'Palpitations',
+        'Vertiges',
+        'Malaise',
+        'Tension basse',
+        'Tension élevée',
+        'Douleur thoracique',
+      ],
+    },
+    {
+      title: 'Respiration',
+      labels: [
+        'Essoufflement',
+        'Respiration sifflante',
+        'Gorge serrée',
+        'Toux',
+        'Nez bouché',
+        'Nez qui coule',
+        'Voix enrouée',
+      ],
+    },
+    {
+      title: 'Cerveau et humeur',
+      labels: [
+        'Brouillard mental',
+        'Mal de tête',
+        'Migraine',
+        'Anxiété',
+        'Baisse de moral',
+        'Irritabilité',
+        'Mauvais sommeil',
+        'Troubles de la mémoire',
+        'Fourmillements',
+      ],
+    },
+    {
+      title: 'Os',
+      labels: ['Douleurs osseuses', 'Douleurs articulaires', 'Douleurs musculaires', 'Mal de dos'],
+    },
+    {
+      title: 'Général',
+      labels: [
+        'Fatigue',
+        'Faiblesse',
+        'Frissons',
+        'Fièvre',
+        'Sueurs',
+        'Yeux qui piquent',
+        'Envies fréquentes d’uriner',
+        'Perte d’appétit',
+      ],
+    },
+  ],
+  triggerGroups: [
+    {
+      title: 'Environnement',
+      labels: [
+        'Chaleur',
+        'Froid',
+        'Changement de température',
+        'Soleil',
+        'Douche chaude',
+        'Parfums',
+        'Fumée',
+        'Pollen',
+        'Piqûre d’insecte',
+      ],
+    },
+    {
+      title: 'Aliments et boissons',
+      labels: ['Aliment', 'Alcool', 'Plat épicé', 'Restes', 'Aliment fermenté', 'Fruits de mer', 'Caféine'],
+    },
+    {
+      title: 'Corps et esprit',
+      labels: [
+        'Stress',
+        'Émotion forte',
+        'Effort physique',
+        'Frottement ou pression',
+        'Manque de sommeil',
+        'Infection',
+        'Règles',
+        'Douleur',
+      ],
+    },
+    { title: 'Médical', labels: ['Nouveau médicament', 'Dose oubliée', 'Acte médical', 'Soins dentaires'] },
+  ],
+};
