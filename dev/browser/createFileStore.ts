@@ -49,6 +49,8 @@ export function createFileStore(blobStore: BlobStore): FileStore {
     copyFile: async (sourceUri, path) => blobStore.putBlob(path, await fetchBlob(sourceUri)),
     readBase64: async (path) => encodeBase64(blobStore.getBlob(path)),
     writeBase64: async (path, base64) => blobStore.putBlob(path, await fetchBlob(`data:;base64,${base64}`)),
+    appendBase64: async (path, base64) =>
+      blobStore.putBlob(path, new Blob([blobStore.getBlob(path), await fetchBlob(`data:;base64,${base64}`)])),
     openReader: (path) => Promise.resolve().then(() => createReader(blobStore.getBlob(path))),
     openWriter: (path) => Promise.resolve(createWriter(blobStore, path)),
     deleteFile: (path) => blobStore.deleteBlob(path),

@@ -25,6 +25,8 @@ export interface FileStore {
   readBase64(path: string): Promise<string>;
   /** Invalid characters may be skipped: a caller with untrusted `base64` checks the resulting size. */
   writeBase64(path: string, base64: string): Promise<void>;
+  /** Like `writeBase64`, but adds the bytes to the end of an existing file. */
+  appendBase64(path: string, base64: string): Promise<void>;
   openReader(path: string): Promise<FileReader>;
   openWriter(path: string): Promise<FileWriter>;
   /** Succeeds when the file is already missing. */

@@ -32,6 +32,10 @@ export class NodeFileStore implements FileStore {
     fs.writeFileSync(this.prepareOutputPath(path), base64, 'base64');
   }
 
+  async appendBase64(path: string, base64: string): Promise<void> {
+    fs.appendFileSync(this.resolvePath(path), base64, 'base64');
+  }
+
   async openReader(path: string): Promise<FileReader> {
     const descriptor = fs.openSync(this.resolvePath(path), 'r');
     return {

@@ -43,6 +43,11 @@ export const expoFileStore: FileStore = {
   readBase64: (path) => getPrivateFile(path).base64(),
   writeBase64: (path, base64) =>
     runFileWrite(() => prepareOutputFile(path).write(base64, { encoding: 'base64' }), base64.length),
+  appendBase64: (path, base64) =>
+    runFileWrite(
+      () => getPrivateFile(path).write(base64, { encoding: 'base64', append: true }),
+      base64.length,
+    ),
   openReader: (path) => runAsPromise(() => openReader(path)),
   openWriter: (path) => runFileWrite(() => openWriter(path)),
   deleteFile: (path) => runAsPromise(() => deleteIfExists(getPrivateFile(path))),
