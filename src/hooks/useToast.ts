@@ -1,4 +1,4 @@
-import { useOverlayController, type OverlayController } from '../components/ui/overlay/OverlayContext';
+import { useOverlayController, type OverlayController } from './useOverlayController';
 
 export function useToast(): Pick<OverlayController, 'showToast'> {
   return useOverlayController();

@@ -11,7 +11,7 @@ import { Icon } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
 import { useIsTablet } from '../hooks/useIsTablet';
 import { useLocalization } from '../hooks/useLocalization';
-import { SPACING } from '../theme/metrics';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../theme/metrics';
 import type { Theme } from '../theme/themes';
 import { useStyles } from '../theme/useTheme';
 
@@ -22,9 +22,6 @@ const TAB_ICONS = {
   Care: Stethoscope,
   More: Ellipsis,
 };
-
-/** Five labels share one line. On iOS a long press shows the label enlarged, as in the system's tab bar. */
-const MAX_LABEL_SCALE = 1.3;
 
 /** A bottom bar on phones and a side rail on tablets. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -69,7 +66,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               variant="micro"
               weight={isFocused ? 'bold' : 'semiBold'}
               color={isFocused ? 'onSurface' : 'onSurfaceVariant'}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               numberOfLines={1}
               adjustsFontSizeToFit
             >
@@ -88,7 +85,7 @@ function createStyles({ colors, borderWidth }: Theme) {
     bar: { ...surface, flexDirection: 'row', borderTopWidth: borderWidth },
     rail: { ...surface, gap: SPACING.xs, borderRightWidth: borderWidth },
     tab: { alignItems: 'center', gap: 3, paddingTop: SPACING.sm, paddingBottom: 6 },
-    barTab: { flex: 1 },
+    barTab: { flex: 1, paddingHorizontal: 1 },
     railTab: { width: 88 },
     pill: {
       width: 54,

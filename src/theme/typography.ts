@@ -11,6 +11,14 @@ export const FONT_FAMILIES = {
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
+/** A generous average width of a semi-bold character, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.62;
+
+/** Estimates the width of the longest of `texts`, to choose a layout before they are measured. */
+export function estimateTextWidth(texts: readonly string[], fontSize: number): number {
+  return Math.max(0, ...texts.map((text) => text.length)) * fontSize * CHARACTER_WIDTH_RATIO;
+}
+
 export const TEXT_STYLES = {
   title: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   figure: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },
@@ -23,7 +31,7 @@ export const TEXT_STYLES = {
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 23 },
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
   /** Only for tab and chart labels. */
-  micro: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 11, lineHeight: 14 },
+  micro: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

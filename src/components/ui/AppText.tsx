@@ -5,6 +5,9 @@ import type { ColorToken } from '../../theme/palettes';
 import { FONT_FAMILIES, TEXT_STYLES, type FontWeight, type TextVariant } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
+/** Headings grow less than body text, since a single word would otherwise be wider than a phone. */
+const MAX_SCALED_FONT_SIZE = 36;
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
@@ -30,7 +33,7 @@ export function AppText({
   return (
     <Text
       role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / TEXT_STYLES[variant].fontSize)}
       {...textProps}
       style={[
         TEXT_STYLES[variant],

@@ -1,14 +1,17 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
+import { estimateTextWidth, TEXT_STYLES } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { joinLabels } from './joinLabels';
 import { Touchable } from './Touchable';
+
+/** When labels and values need more of the width than this, each bar goes under its label. */
+const MAX_TEXT_WIDTH_RATIO = 0.65;
 
 export interface BarListItem {
   /** Unique in its list. */
@@ -33,40 +36,54 @@ export function BarList({
   color = 'appointment',
 }: BarListProps): ReactElement {
   const { colors } = useTheme();
-  const hasLargeText = useHasLargeText();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [listWidth, setListWidth] = useState(windowWidth - 4 * SPACING.screen);
+  const labels = items.map((item) => item.label);
+  const valueTexts = items.map((item) => item.valueText);
+  const labelWidth = estimateTextWidth(labels, TEXT_STYLES.label.fontSize * fontScale);
+  const valueWidth = estimateTextWidth(valueTexts, TEXT_STYLES.caption.fontSize * fontScale);
+  const isStacked = labelWidth + valueWidth > listWidth * MAX_TEXT_WIDTH_RATIO;
+
   return (
-    <View>
+    <View onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}>
       {items.map(({ label, value, valueText, onPress }) => {
-        const percentage = value > 0 ? Math.min(100, (100 * value) / maxValue) : 0;
-        const rowStyle = [styles.row, hasLargeText && styles.wrappedRow];
+        const sentence = joinLabels(label, valueText);
+        const percentage = Math.min(100, (100 * value) / maxValue);
+        const bar = value > 0 && (
+          <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors[color] }]} />
+        );
         const content = (
           <>
-            <AppText variant="label" style={hasLargeText ? styles.fullWidthLabel : styles.label}>
-              {label}
-            </AppText>
-            <View style={styles.track}>
-              {value > 0 && (
-                <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors[color] }]} />
-              )}
+            <View style={styles.line}>
+              <AppText variant="label" style={isStacked ? styles.fill : { minWidth: labelWidth }}>
+                {label}
+              </AppText>
+              {!isStacked && <View style={styles.fill}>{bar}</View>}
+              <AppText
+                variant="caption"
+                color="onSurfaceVariant"
+                align="right"
+                isTabular
+                style={isStacked ? styles.stackedValue : { minWidth: valueWidth }}
+              >
+                {valueText}
+              </AppText>
+              {onPress && <Icon icon={ChevronRight} color="onSurfaceVariant" size={16} />}
             </View>
-            <AppText variant="caption" color="onSurfaceVariant" align="right" isTabular style={styles.value}>
-              {valueText}
-            </AppText>
+            {isStacked && bar}
           </>
         );
-        const sentence = joinLabels(label, valueText);
         return onPress ? (
           <Touchable
             key={label}
             aria-label={sentence}
             onPress={onPress}
-            style={[rowStyle, styles.pressableRow]}
+            style={[styles.row, styles.pressableRow]}
           >
             {content}
-            <Icon icon={ChevronRight} color="onSurfaceVariant" size={16} />
           </Touchable>
         ) : (
-          <View key={label} accessible role="group" aria-label={sentence} style={rowStyle}>
+          <View key={label} accessible role="group" aria-label={sentence} style={styles.row}>
             {content}
           </View>
         );
@@ -76,12 +93,10 @@ export function BarList({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm, paddingVertical: 5 },
-  wrappedRow: { flexWrap: 'wrap' },
+  row: { justifyContent: 'center', gap: SPACING.xs, paddingVertical: 5 },
   pressableRow: { minHeight: MIN_TOUCH_TARGET },
-  label: { width: '40%' },
-  fullWidthLabel: { width: '100%' },
-  track: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fill: { flex: 1 },
   bar: { height: 10, minWidth: 10, borderRadius: RADIUS.full },
-  value: { minWidth: 58 },
+  stackedValue: { maxWidth: '50%' },
 });

@@ -72,6 +72,7 @@ function createStyles(theme: Theme) {
     button: {
       minHeight: MIN_ROW_HEIGHT,
       minWidth: MIN_TOUCH_TARGET,
+      maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',

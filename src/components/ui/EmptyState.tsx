@@ -61,7 +61,11 @@ export function EmptyState({
         </AppText>
       ) : null}
       {action && (
-        <Button {...action} variant={isCompact ? 'text' : 'primary'} style={!isCompact && styles.action} />
+        <Button
+          {...action}
+          variant={isCompact ? 'text' : 'primary'}
+          style={isCompact ? styles.compactAction : styles.action}
+        />
       )}
       {secondaryAction && <Button {...secondaryAction} variant="text" />}
       {children}
@@ -74,7 +78,7 @@ function createStyles(theme: Theme) {
   return StyleSheet.create({
     container: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, padding: SPACING.lg },
     full: { flexGrow: 1 },
-    compact: { ...getSurfaceStyle(theme), gap: 6 },
+    compact: { ...getSurfaceStyle(theme), gap: 6, paddingVertical: 20 },
     halo: {
       ...circle,
       width: 156,
@@ -84,6 +88,7 @@ function createStyles(theme: Theme) {
     },
     disc: { ...getSurfaceStyle(theme), ...circle, width: 104, height: 104 },
     message: { maxWidth: 340 },
+    compactAction: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
     action: { marginTop: SPACING.lg, paddingHorizontal: SPACING.xl },
   });
 }

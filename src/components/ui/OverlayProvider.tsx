@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OverlayContext, type OverlayController, type ToastOptions } from './overlay/OverlayContext';
+import { OverlayContext, type OverlayController, type ToastOptions } from '../../hooks/useOverlayController';
+import { ConfirmDialog } from './overlay/ConfirmDialog';
 import { Toast } from './overlay/Toast';
 
 /**
@@ -11,15 +12,19 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   const [layersById, setLayersById] = useState<ReadonlyMap<string, ReactNode>>(new Map());
   const [toast, setToast] = useState<{ id: number; options: ToastOptions } | null>(null);
   const hideToast = useCallback(() => setToast(null), []);
-  const controller = useMemo<OverlayController>(
-    () => ({
-      setLayer: (id, content) => setLayersById((layers) => new Map(layers).set(id, content)),
+  const controller = useMemo<OverlayController>(() => {
+    function setLayer(id: string, content: ReactNode): void {
+      setLayersById((layers) => new Map(layers).set(id, content));
+    }
+    return {
+      setLayer,
+      setDialogLayer: (id, options, onAnswer) =>
+        setLayer(id, <ConfirmDialog {...options} onAnswer={onAnswer} />),
       removeLayer: (id) =>
         setLayersById((layers) => new Map([...layers].filter(([layerId]) => layerId !== id))),
       showToast: (options) => setToast((previousToast) => ({ id: (previousToast?.id ?? 0) + 1, options })),
-    }),
-    [],
-  );
+    };
+  }, []);
 
   return (
     <OverlayContext value={controller}>

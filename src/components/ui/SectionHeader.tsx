@@ -49,7 +49,7 @@ export function SectionHeader({
         )}
       </View>
       {caption ? (
-        <AppText variant="caption" color="onSurfaceVariant">
+        <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
           {caption}
         </AppText>
       ) : null}
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   listItem: { marginTop: 6, marginBottom: 0 },
   titleRow: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1, paddingVertical: SPACING.sm },
+  caption: { paddingVertical: SPACING.xs },
   infoButton: { marginLeft: -SPACING.xs },
-  action: { marginRight: -SPACING.xs },
+  action: { marginRight: -SPACING.xs, justifyContent: 'flex-end' },
 });

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
+import { estimateTextWidth } from '../../theme/typography';
 import { useStyles } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** A generous average for Inter SemiBold at the label's size. */
-const CHARACTER_WIDTH = 8.8;
+const LABEL_FONT_SIZE = 14;
 
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -29,8 +29,8 @@ export function SegmentedControl<Value extends string | number>({
   const styles = useStyles(createStyles);
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [trackWidth, setTrackWidth] = useState(windowWidth - 2 * SPACING.screen);
-  const longestLabelWidth =
-    Math.max(...options.map(({ label }) => label.length)) * CHARACTER_WIDTH * fontScale;
+  const labels = options.map((option) => option.label);
+  const longestLabelWidth = estimateTextWidth(labels, LABEL_FONT_SIZE * fontScale);
   const hasEqualWidths = longestLabelWidth * options.length <= trackWidth;
 
   return (
@@ -60,7 +60,7 @@ export function SegmentedControl<Value extends string | number>({
               weight={isSelected ? 'bold' : 'semiBold'}
               color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
               align="center"
-              style={styles.label}
+              style={[styles.label, !hasEqualWidths && styles.condensedLabel]}
             >
               {option.label}
             </AppText>
@@ -89,11 +89,12 @@ function createStyles({ colors, isHighContrast, borderWidth }: Theme) {
       minWidth: MIN_TOUCH_TARGET,
       minHeight: MIN_TOUCH_TARGET,
       justifyContent: 'center',
-      padding: 2,
+      padding: SPACING.xs,
       borderRadius: RADIUS.control,
     },
     equalSegment: { flexBasis: 0 },
     selectedSegment: { backgroundColor: colors.primary },
-    label: { fontSize: 14, lineHeight: 18 },
+    label: { fontSize: LABEL_FONT_SIZE, lineHeight: 18 },
+    condensedLabel: { fontSize: 13, letterSpacing: -0.2 },
   });
 }

@@ -36,7 +36,7 @@ export function SeverityBadge({ severity }: SeverityBadgeProps): ReactElement {
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 50,
+    minWidth: 54,
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',

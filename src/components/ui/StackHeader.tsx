@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../hooks/useLocalization';
-import { MIN_TOUCH_TARGET, SPACING } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { CONTENT_COLUMN_STYLE } from './surfaceStyles';
@@ -37,7 +37,14 @@ export function StackHeader({
           {leading === 'back' && <IconButton icon={ChevronLeft} label={common.back} onPress={handleBack} />}
           {leading === 'close' && <IconButton icon={X} label={common.close} onPress={handleBack} />}
         </View>
-        <AppText variant="heading" align="center" isHeading style={styles.title}>
+        <AppText
+          variant="heading"
+          align="center"
+          isHeading
+          aria-level={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <View style={styles.side}>{actions}</View>

@@ -6,9 +6,6 @@ import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { ScreenFrame } from './ScreenFrame';
 import { CONTENT_COLUMN_STYLE } from './surfaceStyles';
 
-/** The title is already large, and the header does not scroll away. */
-const MAX_TITLE_SCALE = 1.3;
-
 interface TabScreenProps extends ScreenBodyProps {
   title: string;
   subtitle?: string;
@@ -30,7 +27,7 @@ export function TabScreen({
       <View style={[styles.header, !bodyProps.isFullWidth && CONTENT_COLUMN_STYLE]}>
         <View style={styles.titleRow}>
           <View style={styles.titles}>
-            <AppText variant="title" isHeading maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+            <AppText variant="title" isHeading aria-level={1}>
               {title}
             </AppText>
             {subtitle ? (

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
+import { InvalidFieldContext } from '../../../hooks/useInvalidFieldScroll';
 import { SPACING } from '../../../theme/metrics';
 import { AppText } from '../AppText';
 import { FieldError } from './FieldError';
@@ -24,8 +25,16 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  const fieldRef = useRef<ViewInstance>(null);
+  const scrollToField = useContext(InvalidFieldContext);
+  const hasError = Boolean(error);
+
+  useEffect(() => {
+    if (hasError && fieldRef.current) scrollToField?.(fieldRef.current);
+  }, [hasError, scrollToField]);
+
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       {!isLabelHidden && (
         <View style={styles.labelRow}>
           <AppText variant="section" style={styles.label}>

@@ -50,8 +50,8 @@ export function FormTextField<Values extends FieldValues, Output>({
   const { value, onChange, onBlur, ref, error } = useBoundField({ control, name, formatError });
   return (
     <TextField
-      error={error}
       {...props}
+      error={props.error ?? error}
       ref={ref}
       value={value ?? ''}
       onChangeText={onChange}
@@ -69,8 +69,8 @@ export function FormSuggestionField<Values extends FieldValues, Output>({
   const { value, onChange, onBlur, ref, error } = useBoundField({ control, name, formatError });
   return (
     <SuggestionField
-      error={error}
       {...props}
+      error={props.error ?? error}
       ref={ref}
       value={value ?? ''}
       onChangeText={onChange}
@@ -86,83 +86,52 @@ export function FormLabelListField<Values extends FieldValues, Output>({
   ...props
 }: BoundProps<LabelListFieldProps, Values, Output>): ReactElement {
   const { value, onChange, ref, error } = useBoundField({ control, name, formatError });
-  return <LabelListField error={error} {...props} ref={ref} value={value} onChange={onChange} />;
-}
-
-export function FormChoiceField<Values extends FieldValues, Output>({
-  control,
-  name,
-  formatError,
-  isClearable,
-  ...props
-}: BoundProps<ChoiceFieldProps<string | number> & Clearable, Values, Output>): ReactElement {
-  const { value, onChange, error } = useBoundField({ control, name, formatError });
   return (
-    <ChoiceField
-      error={error}
-      {...props}
-      value={value ?? null}
-      onChange={onChange}
-      onClear={isClearable ? () => onChange(null) : undefined}
-    />
+    <LabelListField {...props} error={props.error ?? error} ref={ref} value={value} onChange={onChange} />
   );
 }
 
-export function FormDateField<Values extends FieldValues, Output>({
-  control,
-  name,
-  formatError,
-  isClearable,
-  ...props
-}: BoundProps<DateFieldProps & Clearable, Values, Output>): ReactElement {
-  const { value, onChange, error } = useBoundField({ control, name, formatError });
-  return (
-    <DateField
-      error={error}
-      {...props}
-      value={value ?? null}
-      onChange={onChange}
-      onClear={isClearable ? () => onChange(null) : undefined}
-    />
-  );
+interface PickerBinding<Values extends FieldValues> {
+  onChange: (value: unknown) => void;
+  value: ControllerRenderProps<Values>['value'] | null;
+  error: string | undefined;
+  onClear: (() => void) | undefined;
 }
 
-export function FormTimeField<Values extends FieldValues, Output>({
-  control,
-  name,
-  formatError,
-  isClearable,
-  ...props
-}: BoundProps<TimeFieldProps & Clearable, Values, Output>): ReactElement {
-  const { value, onChange, error } = useBoundField({ control, name, formatError });
-  return (
-    <TimeField
-      error={error}
-      {...props}
-      value={value ?? null}
-      onChange={onChange}
-      onClear={isClearable ? () => onChange(null) : undefined}
-    />
-  );
+function usePickerBinding<Values extends FieldValues, Output>(
+  binding: Binding<Values, Output> & Clearable & { error?: string },
+): PickerBinding<Values> {
+  const { value, onChange, error } = useBoundField(binding);
+  return {
+    value: value ?? null,
+    error: binding.error ?? error,
+    onChange,
+    onClear: binding.isClearable ? () => onChange(null) : undefined,
+  };
 }
 
-export function FormDateTimeField<Values extends FieldValues, Output>({
-  control,
-  name,
-  formatError,
-  isClearable,
-  ...props
-}: BoundProps<DateTimeFieldProps & Clearable, Values, Output>): ReactElement {
-  const { value, onChange, error } = useBoundField({ control, name, formatError });
-  return (
-    <DateTimeField
-      error={error}
-      {...props}
-      value={value ?? null}
-      onChange={onChange}
-      onClear={isClearable ? () => onChange(null) : undefined}
-    />
-  );
+export function FormChoiceField<Values extends FieldValues, Output>(
+  props: BoundProps<ChoiceFieldProps<string | number> & Clearable, Values, Output>,
+): ReactElement {
+  return <ChoiceField<string | number> {...props} {...usePickerBinding(props)} />;
+}
+
+export function FormDateField<Values extends FieldValues, Output>(
+  props: BoundProps<DateFieldProps & Clearable, Values, Output>,
+): ReactElement {
+  return <DateField {...props} {...usePickerBinding(props)} />;
+}
+
+export function FormTimeField<Values extends FieldValues, Output>(
+  props: BoundProps<TimeFieldProps & Clearable, Values, Output>,
+): ReactElement {
+  return <TimeField {...props} {...usePickerBinding(props)} />;
+}
+
+export function FormDateTimeField<Values extends FieldValues, Output>(
+  props: BoundProps<DateTimeFieldProps & Clearable, Values, Output>,
+): ReactElement {
+  return <DateTimeField {...props} {...usePickerBinding(props)} />;
 }
 
 export function FormSwitchRow<Values extends FieldValues, Output>({

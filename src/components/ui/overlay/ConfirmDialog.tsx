@@ -11,7 +11,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { getSurfaceStyle } from '../surfaceStyles';
 import { Backdrop } from './Backdrop';
-import type { ConfirmOptions } from './OverlayContext';
+import type { ConfirmOptions } from '../../../hooks/useOverlayController';
 
 interface ConfirmDialogProps extends ConfirmOptions {
   onAnswer: (isConfirmed: boolean) => void;

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
-import { useOverlayController } from './OverlayContext';
+import { useOverlayController } from '../../../hooks/useOverlayController';
 
 /** Renders `children` in the `OverlayProvider`. They see the contexts above it, and the screen's navigation. */
 export function Portal({ children }: { children: ReactNode }): null {

@@ -13,7 +13,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLocalization } from '../../../hooks/useLocalization';
-import { RADIUS, SPACING } from '../../../theme/metrics';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/themes';
 import { useStyles } from '../../../theme/useTheme';
 import { AppText } from '../AppText';
@@ -87,7 +87,12 @@ export function SheetPanel({
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
                 <View style={styles.titleRow}>
-                  <AppText variant="headline" isHeading style={styles.title}>
+                  <AppText
+                    variant="headline"
+                    isHeading
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                    style={styles.title}
+                  >
                     {title}
                   </AppText>
                   <IconButton icon={X} label={text.common.close} onPress={onClose} />
@@ -96,6 +101,7 @@ export function SheetPanel({
             </GestureDetector>
             {subHeader ? <View style={styles.subHeader}>{subHeader}</View> : null}
             <ScreenScrollView
+              isKeyboardAware={false}
               contentContainerStyle={{
                 gap: SPACING.md,
                 paddingBottom: SPACING.xl + (footer ? 0 : insets.bottom),

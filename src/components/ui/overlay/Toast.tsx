@@ -15,7 +15,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { FLOATING_SHADOW, getSurfaceStyle } from '../surfaceStyles';
-import type { ToastOptions } from './OverlayContext';
+import type { ToastOptions } from '../../../hooks/useOverlayController';
 
 const SHORT_DURATION_MS = 3_500;
 const LONG_DURATION_MS = 8_000;

@@ -1,12 +1,11 @@
 import { createContext, type ReactNode } from 'react';
-import { useRequiredContext } from '../../../hooks/useRequiredContext';
-import type { LabeledAction } from '../LabeledAction';
+import { useRequiredContext } from './useRequiredContext';
 
 export interface ToastOptions {
   message: string;
   /** `success`, the default, also plays the success haptic. */
   tone?: 'success' | 'info' | 'error';
-  action?: LabeledAction;
+  action?: { label: string; onPress: () => void };
 }
 
 export interface ConfirmOptions {
@@ -21,6 +20,8 @@ export interface ConfirmOptions {
 export interface OverlayController {
   /** Adds a layer above the others, or updates the one with this `id` in place. */
   setLayer: (id: string, content: ReactNode) => void;
+  /** Sets a layer whose content is a confirmation dialog. */
+  setDialogLayer: (id: string, options: ConfirmOptions, onAnswer: (isConfirmed: boolean) => void) => void;
   removeLayer: (id: string) => void;
   showToast: (options: ToastOptions) => void;
 }

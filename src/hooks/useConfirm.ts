@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useId, useRef } from 'react';
-import { ConfirmDialog } from '../components/ui/overlay/ConfirmDialog';
-import { useOverlayController, type ConfirmOptions } from '../components/ui/overlay/OverlayContext';
+import { useOverlayController, type ConfirmOptions } from './useOverlayController';
 
 /**
  * Returns a function that opens a dialog and resolves with true if the user confirms.
@@ -8,7 +7,7 @@ import { useOverlayController, type ConfirmOptions } from '../components/ui/over
  */
 export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   const layerId = useId();
-  const { setLayer, removeLayer } = useOverlayController();
+  const { setDialogLayer, removeLayer } = useOverlayController();
   const answerOpenDialogRef = useRef<((isConfirmed: boolean) => void) | null>(null);
 
   useEffect(() => () => answerOpenDialogRef.current?.(false), []);
@@ -23,8 +22,8 @@ export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
         }
         answerOpenDialogRef.current?.(false);
         answerOpenDialogRef.current = handleAnswer;
-        setLayer(layerId, <ConfirmDialog {...options} onAnswer={handleAnswer} />);
+        setDialogLayer(layerId, options, handleAnswer);
       }),
-    [layerId, removeLayer, setLayer],
+    [layerId, removeLayer, setDialogLayer],
   );
 }
