@@ -11,7 +11,7 @@ const MAX_DIALOG_DURATION_MS = 5 * 60_000;
 export interface AppLock {
   /** `covered` hides the content from the app switcher, and ends without authentication. */
   status: 'open' | 'covered' | 'locked';
-  requestUnlock: () => Promise<void>;
+  requestUnlock: () => void;
 }
 
 /** Locks at launch and whenever the user leaves the app, and prompts once on each return. */
@@ -25,13 +25,17 @@ export function useAppLock(): AppLock {
   /** While in the background: the time from which a return needs authentication. */
   const lockTimeMsRef = useRef<number | null>(null);
 
-  async function requestUnlock(): Promise<void> {
+  function requestUnlock(): void {
     if (isPromptingRef.current) return;
     isPromptingRef.current = true;
-    const outcome = await authenticator.authenticateOwner(privacy.unlockPrompt).catch(() => 'rejected');
-    isPromptingRef.current = false;
-    // A device without a passcode has nothing to check, and its owner must not be locked out.
-    if (outcome !== 'rejected') setIsLocked(false);
+    void authenticator
+      .authenticateOwner(privacy.unlockPrompt)
+      .catch(() => 'rejected')
+      .then((outcome) => {
+        isPromptingRef.current = false;
+        // A device without a passcode has nothing to check, and its owner must not be locked out.
+        if (outcome !== 'rejected') setIsLocked(false);
+      });
   }
 
   const handleStatus = useEffectEvent((status: AppStatus) => {
@@ -47,12 +51,12 @@ export function useAppLock(): AppLock {
       lockTimeMsRef.current = null;
       if (!shouldLock) return;
       setIsLocked(true);
-      void requestUnlock();
+      requestUnlock();
     }
   });
 
   const promptAtLaunch = useEffectEvent(() => {
-    if (isLocked) void requestUnlock();
+    if (isLocked) requestUnlock();
   });
 
   useEffect(() => {

@@ -15,7 +15,7 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
       {status !== 'open' && (
         <View style={StyleSheet.absoluteFill}>
           <OverlayProvider>
-            <LockScreen isLocked={status === 'locked'} onUnlock={() => void requestUnlock()} />
+            <LockScreen isLocked={status === 'locked'} onUnlock={requestUnlock} />
           </OverlayProvider>
         </View>
       )}
