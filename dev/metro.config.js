@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const tsx = require('tsx/cjs/api');
+require('./scripts/polyfillNode20');
 
 const { addPrintEndpoint } = tsx.require('./scripts/printEndpoint.ts', module.filename);
 

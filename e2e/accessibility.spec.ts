@@ -1,23 +1,35 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
 import { listScreenStates, openScreenState } from './support/screenStates';
 import { expect, test } from './support/test';
-import { VARIANTS } from './support/variants';
+import { applyVariant, VARIANTS } from './support/variants';
+import { waitUntilIdle } from './support/waitUntilIdle';
 
 // axe's other rules describe web documents (landmarks, a single h1), which a phone app does not have.
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-async function listViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
+async function listViolations(axe: AxeBuilder): Promise<string[]> {
+  const { violations } = await axe.analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
   );
 }
 
 for (const screenState of listScreenStates()) {
-  test(`${screenState.area}/${screenState.name} has no axe violation`, async ({ page }) => {
-    await openScreenState(page, screenState, VARIANTS.light);
+  const title = `${screenState.area}/${screenState.name}`;
 
-    expect(await listViolations(page)).toEqual([]);
+  test(`${title} meets WCAG AA in the light and dark themes`, async ({ page }) => {
+    await openScreenState(page, screenState, VARIANTS.light);
+    expect(await listViolations(new AxeBuilder({ page }).withTags(WCAG_TAGS))).toEqual([]);
+
+    await applyVariant(page, VARIANTS.dark);
+    await waitUntilIdle(page);
+    expect(await listViolations(new AxeBuilder({ page }).withRules('color-contrast'))).toEqual([]);
+  });
+
+  test(`${title} has a text contrast of 7:1 in the high-contrast theme`, async ({ page }) => {
+    await openScreenState(page, screenState, VARIANTS.contrast);
+
+    const axe = new AxeBuilder({ page }).withRules(['color-contrast', 'color-contrast-enhanced']);
+    expect(await listViolations(axe)).toEqual([]);
   });
 }
