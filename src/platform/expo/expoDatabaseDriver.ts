@@ -8,6 +8,7 @@ import { getPrivateDirectory, preparePrivateDirectory } from './privateDirectory
 import { deleteIfExists } from './privateFiles';
 import { runAsPromise } from './runAsPromise';
 import { isUnreadableDatabaseError, rethrowSqliteError } from './sqliteErrors';
+import { escapeSqlText, unescapeSqlRow } from './sqlText';
 
 const DATABASE_DIRECTORY_NAME = 'database';
 const DATABASE_FILE_NAME = 'mastlight.db';
@@ -51,10 +52,12 @@ function createConnection(database: SQLiteDatabase): SqlConnection {
   return {
     executeScript: (script) => database.execAsync(script).catch(rethrowSqliteError),
     async runStatement(statement, parameters = []) {
-      await database.runAsync(statement, [...parameters]).catch(rethrowSqliteError);
+      await database.runAsync(statement, parameters.map(escapeSqlText)).catch(rethrowSqliteError);
     },
     queryRows: <Row>(statement: string, parameters: readonly SqlValue[] = []) =>
-      database.getAllAsync<Row>(statement, [...parameters]).catch(rethrowSqliteError),
+      database
+        .getAllAsync<Row>(statement, parameters.map(escapeSqlText))
+        .then((rows) => rows.map(unescapeSqlRow), rethrowSqliteError),
     close: () => database.closeAsync(),
   };
 }
