@@ -17,6 +17,8 @@ const untranspiledPackages = [
   '@shopify/flash-list',
   'lucide-react-native',
   'uuid',
+  'fast-check',
+  'pure-rand',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${untranspiledPackages.join('|')}))`];
 const nativeTestPatterns = ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'];

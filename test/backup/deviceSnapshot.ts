@@ -1,0 +1,42 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { readRecordPages } from '../../src/data/repositories/backupRepository';
+import { attachmentTable } from '../../src/data/repositories/attachmentRepository';
+import { profileTable } from '../../src/data/repositories/profileRepository';
+import { readSettings } from '../../src/data/repositories/settingsRepository';
+import { COLLECTION_NAMES, mapCollections } from '../../src/domain/backup/backupFormat';
+import type { TestServices } from '../createTestDevice';
+
+/** Returns every record. A hash of each attachment's bytes replaces its path, which is local to the device. */
+export function readSnapshot({ database, fileStore }: TestServices) {
+  return database.runRead(async (sql) => {
+    const lists = mapCollections((): Record<string, unknown>[] => []);
+    for (const name of COLLECTION_NAMES) {
+      await readRecordPages(
+        sql,
+        name,
+        async (records) => void lists[name].push(...records.map((record) => ({ ...record }))),
+      );
+    }
+    const attachments = lists.attachments.map(({ fileUri, ...attachment }) => ({
+      ...attachment,
+      sha256: createHash('sha256')
+        .update(readFileSync(fileStore.resolvePath(fileUri as string)))
+        .digest('hex'),
+    }));
+    const { theme, language } = await readSettings(sql);
+    return {
+      ...lists,
+      attachments,
+      profile: await profileTable.findValue(sql),
+      settings: { theme, language },
+    };
+  });
+}
+
+/** Returns the stored files that no attachment record owns. */
+export async function listOrphanPaths({ database, fileStore }: TestServices): Promise<string[]> {
+  const attachments = await database.runRead((sql) => attachmentTable.selectRecords(sql));
+  const ownedPaths = new Set(attachments.map(({ fileUri }) => fileUri));
+  return fileStore.listPaths().filter((path) => !ownedPaths.has(path));
+}
