@@ -11,7 +11,8 @@ const LABEL_FONT_SIZE = 14;
 
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  /** Null selects no segment. */
+  value: Value | null;
   onChange: (value: Value) => void;
   /** `tab` switches the content below; `radio` sets a value. */
   role?: 'tab' | 'radio';

@@ -1,0 +1,157 @@
+import { listLatestResults } from '../../../domain/report/latestResults';
+import { formatResultWithUnit } from '../../../domain/results/formatResultValue';
+import type { Result } from '../../../domain/results/result';
+import { getExpiryStatus } from '../../../domain/treatments/expiry';
+import type { Treatment } from '../../../domain/treatments/treatment';
+import { formatSchedule, formatTreatmentTitle } from '../../../i18n/formatTreatment';
+import { html, type HtmlValue, type Markup } from '../../pdf/html';
+import { renderPreparationItem } from './appointmentsSection';
+import {
+  formatLinkedDoses,
+  formatRecordedTime,
+  formatSampleContext,
+  formatSeriousEvents,
+  joinParts,
+} from './formatting';
+import { renderHeading, renderRow } from './layout';
+import type { ReportContext } from './ReportContext';
+
+const ROW_LIMITS = { labels: 5, seriousEvents: 3, results: 4, questions: 5 };
+/** With more current medicines than `MAX_MEDICINES_WITH_FULL_LISTS`, the other lists make room for them. */
+const REDUCED_ROW_LIMITS = { labels: 3, seriousEvents: 2, results: 2, questions: 3 };
+const MAX_MEDICINES_WITH_FULL_LISTS = 7;
+
+function getRowLimits({ content }: ReportContext): typeof ROW_LIMITS {
+  return content.currentTreatments.length > MAX_MEDICINES_WITH_FULL_LISTS ? REDUCED_ROW_LIMITS : ROW_LIMITS;
+}
+
+/** The heading says when the list is shortened. */
+function renderList(
+  { labels }: ReportContext,
+  title: string,
+  rows: readonly Markup[],
+  limit: number,
+): HtmlValue {
+  if (rows.length === 0) return null;
+  const caption = rows.length > limit && labels.shownOfTotal(limit, rows.length);
+  return [renderHeading(title, caption), rows.slice(0, limit)];
+}
+
+/** One line, so that the page's height does not depend on the text. The sections print it in full. */
+function renderClippedLine(text: HtmlValue): Markup {
+  return html`<div class="clipped">${text}</div>`;
+}
+
+export function renderLabelCounts(context: ReportContext, field: 'symptoms' | 'triggers'): HtmlValue {
+  const { summary, labels, text } = context;
+  // Both lists share one scale, on which a full bar is the most frequent label.
+  const maxDayCount = Math.max(summary.symptoms[0]?.dayCount ?? 1, summary.triggers[0]?.dayCount ?? 1);
+  const rows = summary[field].map(
+    ({ label, dayCount }) =>
+      html`<div class="count">
+        ${renderClippedLine(label)}
+        <svg><rect width="${Math.max(2, (100 * dayCount) / maxDayCount)}%" height="100%" rx="2" /></svg>
+        <div class="muted">${text.common.dayCount(dayCount)}</div>
+      </div>`,
+  );
+  return (
+    renderList(context, labels.frequent[field], rows, getRowLimits(context).labels) ?? [
+      renderHeading(labels.frequent[field]),
+      html`<div class="muted">${text.profile.noneRecorded}</div>`,
+    ]
+  );
+}
+
+export function renderSeriousEvents(context: ReportContext): HtmlValue {
+  const { summary, labels, text } = context;
+  const rows = [...summary.seriousObservations].reverse().map((observation) => {
+    const { occurredAt, severity, triggers, symptoms } = observation;
+    const doses = formatLinkedDoses(context, observation);
+    const details = joinParts(
+      triggers.length > 0 && `${labels.triggersLabel} ${triggers.join(', ')}`,
+      doses && `${labels.takenLabel} ${doses}`,
+      symptoms.join(', '),
+    );
+    const events = html`<span class="alert">${formatSeriousEvents(context, observation)}</span>`;
+    const severityText = severity !== null && ` · ${text.common.severityValue(severity)}`;
+    return renderRow(
+      [21, 79],
+      [
+        formatRecordedTime(context, occurredAt),
+        [renderClippedLine([events, severityText]), renderClippedLine(details)],
+      ],
+    );
+  });
+  return renderList(context, labels.seriousEvents, rows, getRowLimits(context).seriousEvents);
+}
+
+function renderMedicineRow(context: ReportContext, treatment: Treatment): Markup {
+  const { labels, formatDate, summary, today } = context;
+  const { id, isRescue, expiresOn, startDate } = treatment;
+  const change = summary.medicineChanges.find((candidate) => candidate.treatment.id === id);
+  const isExpired = expiresOn !== null && getExpiryStatus(expiresOn, today) === 'expired';
+  const date = formatDate(startDate);
+  return renderRow(
+    [37, 41, 22],
+    [
+      html`<b><bdi>${formatTreatmentTitle(context, treatment)}</bdi></b>`,
+      [
+        joinParts(isRescue && labels.rescue, formatSchedule(context, treatment)),
+        isExpired && html` · <span class="alert">${labels.expiredOn(formatDate(expiresOn))}</span>`,
+      ],
+      change
+        ? html`<b>${change.type === 'started' ? labels.startedOn(date) : labels.changedOn(date)}</b>`
+        : html`<span class="muted">${labels.since(date)}</span>`,
+    ],
+  );
+}
+
+export function renderCurrentMedicines(context: ReportContext): HtmlValue {
+  const { content, labels, text, formatDate, today } = context;
+  if (!content.parts.medicines) return null;
+  const rows = [...content.currentTreatments]
+    .sort((first, second) => Number(first.isRescue) - Number(second.isRescue))
+    .map((treatment) => renderMedicineRow(context, treatment));
+  return [
+    renderHeading(labels.currentMedicines, labels.asOf(formatDate(today))),
+    rows.length > 0 ? rows : html`<div class="muted">${text.profile.noneRecorded}</div>`,
+  ];
+}
+
+function renderResultValue(context: ReportContext, result: Result): Markup {
+  return html`<b>${formatResultWithUnit(context, result)}</b>
+    <span class="muted nowrap">${context.formatDate(result.takenOn)}</span>`;
+}
+
+export function renderLatestResults(context: ReportContext): HtmlValue {
+  const { content, labels, formatDate } = context;
+  const rows = listLatestResults([...content.earlierResults, ...content.results]).map(
+    ({ result, previousResult }) => {
+      const sampleContext = formatSampleContext(context, result);
+      const previousText =
+        previousResult &&
+        labels.previousResult(
+          formatResultWithUnit(context, previousResult),
+          formatDate(previousResult.takenOn),
+        );
+      return renderRow(
+        [40, 60],
+        [
+          [renderClippedLine(result.testName), html`<div class="muted clipped">${sampleContext}</div>`],
+          [
+            renderClippedLine(renderResultValue(context, result)),
+            html`<div class="muted clipped">${previousText}</div>`,
+          ],
+        ],
+      );
+    },
+  );
+  return renderList(context, labels.latestResults, rows, getRowLimits(context).results);
+}
+
+export function renderQuestions(context: ReportContext): HtmlValue {
+  const rows = [...(context.content.visit?.prepItems ?? [])]
+    .sort((first, second) => Number(first.done) - Number(second.done))
+    .map((item) => renderRow([100], [html`<div class="question">${renderPreparationItem(item)}</div>`]));
+  return renderList(context, context.labels.questions, rows, getRowLimits(context).questions);
+}
