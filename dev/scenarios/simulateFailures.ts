@@ -21,7 +21,8 @@ function throwRenderError(): never {
 const OVERRIDES_BY_FAILURE: Partial<Record<FailureName, ServiceOverrides>> = {
   'failing-secure-store': { keyStore: { readKey: rejectAsRefused, createKey: rejectAsRefused } },
   'lost-key': { keyStore: { readKey: () => Promise.resolve(null) } },
-  'render-crash': { clock: { getCurrentTime: throwRenderError } },
+  // The app calls this method when it mounts, inside the error boundary.
+  'render-crash': { appLifecycle: { setAppSwitcherHidden: throwRenderError } },
   denied: {
     photoSource: { takePhoto: () => Promise.resolve({ status: 'denied' }) },
     scheduler: {

@@ -11,5 +11,9 @@ export const screenStates: ScreenState[] = [
   },
   { name: 'corrupt-database', scenario: 'corrupt-database' },
   { name: 'newer-database', scenario: 'newer-database' },
-  { name: 'render-crash', scenario: 'render-crash' },
+  {
+    name: 'render-crash',
+    scenario: 'render-crash',
+    steps: (user, text) => user.revealText(text.startup.crashTitle),
+  },
 ];

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import type { Browser } from '@playwright/test';
 
@@ -29,12 +29,19 @@ function renderFigure({ filePath, width }: Screenshot): string {
   return `<div style="width: ${width}px">${path.parse(filePath).name}<br><img width="${width}" src="${imageUrl}"></div>`;
 }
 
+function deleteEarlierSheets(pathPrefix: string): void {
+  for (let sheetNumber = 1; existsSync(`${pathPrefix}-${sheetNumber}.png`); sheetNumber += 1) {
+    rmSync(`${pathPrefix}-${sheetNumber}.png`);
+  }
+}
+
 /** Sets the screenshots side by side in `<pathPrefix>-1.png`, `-2.png` and so on. Returns those paths. */
 export async function writeContactSheets(
   browser: Browser,
   screenshots: Screenshot[],
   pathPrefix: string,
 ): Promise<string[]> {
+  deleteEarlierSheets(pathPrefix);
   const page = await browser.newPage();
   const sheetPaths: string[] = [];
   for (const row of splitIntoRows(screenshots)) {

@@ -1,10 +1,10 @@
-import { array, number, string } from 'yup';
+import { array, number, string, type NumberSchema, type StringSchema } from 'yup';
 import { isLocalDate, isLocalDateTime, isLocalTime } from '../time/localDate';
 import { isTimestamp } from '../time/timestamp';
 
 // A field with a default is optional in a backup. Messages are yup templates.
 
-function createFormatSchema(formatName: string, hasFormat: (text: string) => boolean) {
+function createFormatSchema(formatName: string, hasFormat: (text: string) => boolean): StringSchema<string> {
   return string()
     .defined()
     .test(
@@ -14,7 +14,7 @@ function createFormatSchema(formatName: string, hasFormat: (text: string) => boo
     );
 }
 
-export function createIntegerSchema(minimum: number, maximum: number) {
+export function createIntegerSchema(minimum: number, maximum: number): NumberSchema<number> {
   const message = `\${path} must be an integer from ${minimum} to ${maximum}, received \${originalValue}`;
   return number().defined().integer(message).min(minimum, message).max(maximum, message);
 }
