@@ -8,6 +8,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { formatRelativeDate } from '../../i18n/formatRelativeDate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { FigureTile } from '../ui/FigureTile';
+import { isSameYear, joinDetails } from './appointmentText';
 
 /** Renders nothing without a future appointment. */
 export function NextVisitTile(): ReactElement | null {
@@ -18,7 +19,7 @@ export function NextVisitTile(): ReactElement | null {
   if (!appointment) return null;
 
   const { date, time } = getLocalStart(appointment);
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  const isThisYear = isSameYear(date, today);
   const dateText = formatRelativeDate(
     localization,
     date,
@@ -32,7 +33,7 @@ export function NextVisitTile(): ReactElement | null {
         icon={Stethoscope}
         iconColor="appointment"
         label={localization.text.care.appointments.nextVisit}
-        value={`${dateText} · ${localization.formatTime(time)}`}
+        value={joinDetails(dateText, localization.formatTime(time))}
         onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
       />
     </View>

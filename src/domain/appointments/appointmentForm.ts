@@ -5,11 +5,12 @@ import { toTimestamp, type Timestamp } from '../time/timestamp';
 import {
   reminderMinutesSchema,
   type Appointment,
+  type AppointmentWithDoctor,
   type PreparationItem,
   type ReminderMinutes,
 } from './appointment';
 import { getLocalStart } from './appointmentTime';
-import { cleanItems } from './preparation';
+import { cleanItems, listOpenItems } from './preparation';
 
 export type AppointmentFields = Omit<Appointment, 'id' | 'status' | 'visitNotes'>;
 
@@ -31,15 +32,31 @@ interface AppointmentFormOptions {
   messages: { dateRequired: string; doneInFuture: string };
 }
 
-export const NEW_APPOINTMENT_VALUES: AppointmentFormValues = {
-  doctorId: null,
-  title: '',
-  date: '',
-  time: '09:00',
-  place: '',
-  reminderMinutes: 1440,
-  prepItems: [],
-};
+interface NewAppointmentOptions {
+  date?: LocalDate;
+  doctorId?: string;
+  /** The appointment whose doctor, place and unticked items the new one takes. */
+  source: AppointmentWithDoctor | null;
+}
+
+const DEFAULT_TIME = '09:00';
+const DEFAULT_REMINDER_MINUTES = 1440;
+
+export function createNewFormValues({
+  date = '',
+  doctorId,
+  source,
+}: NewAppointmentOptions): AppointmentFormValues {
+  return {
+    doctorId: doctorId ?? source?.doctor?.id ?? null,
+    title: '',
+    date,
+    time: DEFAULT_TIME,
+    place: source?.place ?? '',
+    reminderMinutes: DEFAULT_REMINDER_MINUTES,
+    prepItems: listOpenItems(source?.prepItems ?? []),
+  };
+}
 
 export function createAppointmentFormSchema({
   maximumDate,

@@ -1,5 +1,5 @@
 import { cleanLabel, isSameLabel } from '../text/labels';
-import type { PreparationItem } from './appointment';
+import type { Appointment, PreparationItem } from './appointment';
 
 export function listOpenItems(items: readonly PreparationItem[]): PreparationItem[] {
   return items.filter((item) => !item.done);
@@ -24,4 +24,16 @@ export function appendItems(
     (newItem) => !openItems.some((item) => isSameLabel(item.text, newItem.text)),
   );
   return [...items, ...missingItems];
+}
+
+/** Puts the appointments with the doctor of `source` first, and otherwise keeps the order of `candidates`. */
+export function listCarryTargets<Target extends Appointment>(
+  source: Appointment,
+  candidates: readonly Target[],
+): Target[] {
+  const targets = candidates.filter(({ id }) => id !== source.id);
+  return [
+    ...targets.filter(({ doctorId }) => doctorId === source.doctorId),
+    ...targets.filter(({ doctorId }) => doctorId !== source.doctorId),
+  ];
 }

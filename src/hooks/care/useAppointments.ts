@@ -20,6 +20,8 @@ import { useCurrentTime, useToday } from '../useCurrentTime';
 import { useServiceMutation } from '../useServiceMutation';
 import { useServiceQuery } from '../useServiceQuery';
 
+const PAST_PAGE_SIZE = 20;
+
 /** The data is null when `appointmentId` is absent or names no appointment. */
 export function useAppointment(
   appointmentId: string | undefined,
@@ -31,9 +33,9 @@ export function useAppointment(
 
 export function useAppointmentLists(
   doctorId: string | null,
-  pastLimit: number,
+  pastPageCount = 1,
 ): UseQueryResult<AppointmentLists> {
-  const options = { today: useToday(), doctorId, pastLimit };
+  const options = { today: useToday(), doctorId, pastLimit: pastPageCount * PAST_PAGE_SIZE };
   return useServiceQuery(
     ['appointmentLists', options],
     (services) => loadAppointmentLists(services, options),

@@ -1,8 +1,83 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState, type ReactElement } from 'react';
+import { AppointmentDetail } from '../../components/care/AppointmentDetail';
+import { AppointmentsSection } from '../../components/care/AppointmentsSection';
+import { DoctorDetail } from '../../components/care/DoctorDetail';
+import { DoctorsSection } from '../../components/care/DoctorsSection';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { SplitView } from '../../components/ui/SplitView';
+import { TabScreen } from '../../components/ui/TabScreen';
+import { useAppointmentLists } from '../../hooks/care/useAppointments';
+import { useDoctors } from '../../hooks/care/useDoctors';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLocalization } from '../../hooks/useLocalization';
+import type { CareSection, TabRouteProps } from '../../navigation/routes';
 
-export function CareScreen(): ReactElement {
-  const { text } = useLocalization();
-  return <Text role="heading">{text.common.tabs.Care}</Text>;
+const SECTIONS: readonly CareSection[] = ['appointments', 'doctors', 'documents'];
+
+export function CareScreen({ route, navigation }: TabRouteProps<'Care'>): ReactElement {
+  const { common, care } = useLocalization().text;
+  const isTablet = useIsTablet();
+  const { data: appointmentLists } = useAppointmentLists(null);
+  const { data: doctors } = useDoctors();
+  const [chosenIds, setChosenIds] = useState<Partial<Record<CareSection, string>>>({});
+  const section = route.params?.section ?? 'appointments';
+
+  const firstIds: Partial<Record<CareSection, string>> = {
+    appointments: (appointmentLists?.upcoming[0] ?? appointmentLists?.past[0])?.id,
+    doctors: doctors?.[0]?.id,
+  };
+  const selectedId = isTablet ? (chosenIds[section] ?? firstIds[section]) : undefined;
+
+  function selectRecord(recordId: string | undefined): void {
+    setChosenIds({ ...chosenIds, [section]: recordId });
+  }
+
+  function openAppointment(appointmentId: string): void {
+    navigation.navigate('AppointmentDetail', { appointmentId });
+  }
+
+  function openDoctor(doctorId: string): void {
+    navigation.navigate('DoctorDetail', { doctorId });
+  }
+
+  function renderDetail(recordId: string): ReactElement {
+    return section === 'doctors' ? (
+      <DoctorDetail key={recordId} doctorId={recordId} onDeleted={() => selectRecord(undefined)} />
+    ) : (
+      <AppointmentDetail key={recordId} appointmentId={recordId} onDeleted={() => selectRecord(undefined)} />
+    );
+  }
+
+  return (
+    <SplitView
+      list={
+        <TabScreen
+          title={common.tabs.Care}
+          isScrollable={false}
+          subHeader={
+            <SegmentedControl
+              accessibilityLabel={common.tabs.Care}
+              options={SECTIONS.map((value) => ({ value, label: care.sections[value] }))}
+              value={section}
+              onChange={(value) => navigation.setParams({ section: value })}
+            />
+          }
+        >
+          {section === 'appointments' && (
+            <AppointmentsSection
+              selectedId={selectedId}
+              onSelect={isTablet ? selectRecord : openAppointment}
+            />
+          )}
+          {section === 'doctors' && (
+            <DoctorsSection selectedId={selectedId} onSelect={isTablet ? selectRecord : openDoctor} />
+          )}
+          {section === 'documents' && <EmptyState icon={FileText} title={care.noDocuments} />}
+        </TabScreen>
+      }
+      detail={selectedId !== undefined && renderDetail(selectedId)}
+    />
+  );
 }

@@ -8,10 +8,9 @@ export interface NewItemInput {
   text: string;
 }
 
-export interface ItemDoneInput {
+export interface ItemReference {
   appointmentId: string;
   itemId: string;
-  isDone: boolean;
 }
 
 export interface CarryInput {
@@ -30,13 +29,14 @@ export function addPreparationItem(
   );
 }
 
-export function setPreparationItemDone(
+/** Inverts the stored state, so that two quick taps cancel out even before the screen has reloaded. */
+export function togglePreparationItem(
   { database }: Services,
-  { appointmentId, itemId, isDone }: ItemDoneInput,
+  { appointmentId, itemId }: ItemReference,
 ): Promise<void> {
   return database.runTransaction((sql) =>
     updateAppointment(sql, appointmentId, ({ prepItems }) => ({
-      prepItems: prepItems.map((item) => (item.id === itemId ? { ...item, done: isDone } : item)),
+      prepItems: prepItems.map((item) => (item.id === itemId ? { ...item, done: !item.done } : item)),
     })),
   );
 }

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LocalDate } from '../../domain/time/localDate';
+import { useLocalization } from '../../hooks/useLocalization';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import type { Theme } from '../../theme/themes';
+import { useStyles } from '../../theme/useTheme';
+import { AppText } from '../ui/AppText';
+
+interface DateTileProps {
+  date: LocalDate;
+  /** Drops the appointment colour, for a visit that is done or cancelled. */
+  isMuted: boolean;
+}
+
+/** Decorative: the row around it names the date in full. */
+export function DateTile({ date, isMuted }: DateTileProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { formatDate } = useLocalization();
+  const color = isMuted ? 'onSurfaceVariant' : 'appointment';
+  return (
+    <View aria-hidden style={styles.tile}>
+      <AppText variant="micro" weight="bold" color={color} style={styles.month}>
+        {formatDate(date, 'shortMonth')}
+      </AppText>
+      <AppText variant="headline" weight="extraBold" color={color} style={styles.day}>
+        {Number(date.slice(8))}
+      </AppText>
+    </View>
+  );
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    tile: {
+      minWidth: 50,
+      minHeight: 50,
+      alignItems: 'center',
+      justifyContent: 'center',
+      padding: SPACING.xs,
+      borderRadius: RADIUS.control,
+      backgroundColor: colors.surfaceVariant,
+    },
+    month: { textTransform: 'uppercase' },
+    day: { lineHeight: 24 },
+  });
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { useLocalization } from '../../hooks/useLocalization';
+import { Button } from '../ui/Button';
+import { TextField, type TextFieldProps } from '../ui/fields/TextField';
+import { Sheet } from '../ui/Sheet';
+
+interface TextEntrySheetProps {
+  title: string;
+  submitLabel: string;
+  initialText?: string;
+  fieldProps: Omit<TextFieldProps, 'value' | 'onChangeText'>;
+  /** The sheet closes when this resolves, and keeps its text when this rejects. */
+  onSubmit: (text: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** A sheet with one text field. It opens when mounted, and asks before it discards an edit. */
+export function TextEntrySheet({
+  title,
+  submitLabel,
+  initialText = '',
+  fieldProps,
+  onSubmit,
+  onClose,
+}: TextEntrySheetProps): ReactElement {
+  const { discard } = useLocalization().text.common;
+  const requestConfirmation = useConfirm();
+  const { showError } = useErrorToast();
+  const [enteredText, setEnteredText] = useState(initialText);
+  const [isSubmitting, setIsSubmitting] = useState(false);
+
+  async function submitText(): Promise<void> {
+    setIsSubmitting(true);
+    try {
+      await onSubmit(enteredText);
+      onClose();
+    } catch (error) {
+      showError(error);
+      setIsSubmitting(false);
+    }
+  }
+
+  async function requestClose(): Promise<void> {
+    const canClose =
+      enteredText.trim() === initialText.trim() ||
+      (await requestConfirmation({
+        title: discard.title,
+        message: discard.message,
+        confirmLabel: discard.confirm,
+        cancelLabel: discard.cancel,
+        isDestructive: true,
+      }));
+    if (canClose) onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={title}
+      onClose={() => void requestClose()}
+      footer={<Button label={submitLabel} isBusy={isSubmitting} onPress={() => void submitText()} />}
+    >
+      <TextField
+        {...fieldProps}
+        value={enteredText}
+        onChangeText={setEnteredText}
+        onSubmitEditing={fieldProps.multiline ? undefined : () => void submitText()}
+      />
+    </Sheet>
+  );
+}
