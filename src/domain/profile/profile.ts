@@ -61,3 +61,16 @@ export const profileSchema: ObjectSchema<Profile> = object({
     .default([]),
   updatedAt: timestampSchema,
 }).strict();
+
+export type ProfileFields = Omit<Profile, 'updatedAt'>;
+
+export function createEmptyProfileFields(): ProfileFields {
+  return profileSchema.omit(['updatedAt']).getDefault() as ProfileFields;
+}
+
+export function isProfileEmpty(profile: ProfileFields): boolean {
+  const fieldNames = Object.keys(createEmptyProfileFields()) as (keyof ProfileFields)[];
+  return fieldNames
+    .map((name) => profile[name])
+    .every((value) => (Array.isArray(value) ? value.length === 0 : !value));
+}

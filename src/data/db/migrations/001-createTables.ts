@@ -145,9 +145,11 @@ CREATE TABLE results (
   comment TEXT NOT NULL,
   documentId TEXT REFERENCES documents (id) ON DELETE SET NULL,
 
-  testKey TEXT NOT NULL
+  testKey TEXT NOT NULL,
+  sortName TEXT NOT NULL
 ) STRICT;
-CREATE INDEX resultsByDate ON results (takenOn);
+CREATE INDEX resultsByDate ON results (takenOn, takenTime);
+CREATE INDEX resultsByName ON results (sortName, takenOn DESC, takenTime DESC);
 CREATE INDEX resultsByTest ON results (testKey, takenOn);
 CREATE INDEX resultsByDocument ON results (documentId) WHERE documentId IS NOT NULL;
 `;
