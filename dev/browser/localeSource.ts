@@ -1,19 +1,7 @@
 import type { LocaleSource } from '../../src/platform/LocaleSource';
-
-/** Firefox lacks `getWeekInfo`. Its `firstDay` is 1 for Monday and 7 for Sunday. */
-type LocaleWithWeekInfo = Intl.Locale & { getWeekInfo?: () => { firstDay: number } };
+import { toDeviceLocale } from './toDeviceLocale';
 
 export const localeSource: LocaleSource = {
-  getLocale() {
-    // A browser started under the POSIX locale reports `en-US@posix`, which is not a valid tag.
-    const localeTags = navigator.languages.map((tag) => tag.replace(/@.*/, ''));
-    const locale: LocaleWithWeekInfo = new Intl.Locale(localeTags[0] ?? 'en');
-    return {
-      languageCodes: localeTags.map((tag) => new Intl.Locale(tag).language),
-      regionCode: locale.maximize().region ?? null,
-      decimalSeparator: new Intl.NumberFormat(locale).format(1.5).charAt(1),
-      firstWeekday: (locale.getWeekInfo?.().firstDay ?? 1) % 7,
-      uses24HourClock: !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12,
-    };
-  },
+  // A browser started under the POSIX locale reports `en-US@posix`, which is not a valid tag.
+  getLocale: () => toDeviceLocale(navigator.languages.map((tag) => tag.replace(/@.*/, ''))),
 };

@@ -1,5 +1,5 @@
 import { copyFileSync, existsSync } from 'node:fs';
-import { format, parse, resolve } from 'node:path';
+import { format, parse } from 'node:path';
 import { parseArgs } from 'node:util';
 import { countAllRecords } from '../../src/data/repositories/backupRepository';
 import { BackupError } from '../../src/domain/backup/BackupError';
@@ -9,13 +9,9 @@ import { stageImport } from '../../src/services/backup/stageImport';
 import { openTestServices, type TestServices } from '../../test/createTestDevice';
 import { toPickedFile } from '../../test/fakes/FakeFilePicker';
 import { deleteTemporaryDirectories } from '../../test/temporaryDirectory';
+import { resolveArgument } from './resolveArgument';
 
 const USAGE = 'Usage: npm run check-backup -- FILE... [--export OUTPUT]';
-
-/** npm runs a script in the project's root, and keeps the caller's directory in INIT_CWD. */
-function resolveArgument(path: string): string {
-  return resolve(process.env.INIT_CWD ?? '.', path);
-}
 
 function getPartPath(outputPath: string, partNumber: number): string {
   const { dir, name, ext } = parse(outputPath);

@@ -1,4 +1,4 @@
-import type { Appointment } from '../appointments/appointment';
+import type { Appointment, PreparationItem } from '../appointments/appointment';
 import type { Doctor } from '../doctors/doctor';
 import type { Profile } from '../profile/profile';
 import type { Result } from '../results/result';
@@ -95,10 +95,15 @@ export function listReportTreatments({ treatments, currentTreatments }: ReportRe
   return [...new Map([...treatments, ...currentTreatments].map((item) => [item.id, item])).values()];
 }
 
-/** Returns the appointments of the range, and the visit. */
+/** Returns the appointments of the range, then the visit. */
 export function listReportAppointments({ appointments, visit }: ReportRecords): Appointment[] {
   const otherAppointments = appointments.filter(({ id }) => id !== visit?.id);
-  return visit ? [visit, ...otherAppointments] : otherAppointments;
+  return visit ? [...otherAppointments, visit] : otherAppointments;
+}
+
+/** Returns the visit's preparation list, open items first. */
+export function listQuestions({ visit }: ReportRecords): PreparationItem[] {
+  return [...(visit?.prepItems ?? [])].sort((first, second) => Number(first.done) - Number(second.done));
 }
 
 export function countSectionRecords(records: ReportRecords): Record<ReportSection, number> {

@@ -42,7 +42,7 @@ export interface Summary {
   triggers: LabelCount[];
   /** The observations that have a serious event, oldest first. */
   seriousObservations: Observation[];
-  /** The taken doses of rescue medicines. */
+  /** The taken doses of rescue medicines, oldest first. */
   rescueDoses: DoseRecord[];
   /** The treatments that have a dose record in the range. */
   doseCounts: DoseCount[];
@@ -85,8 +85,11 @@ function countDoses({ treatments, doseRecords }: SummaryRecords): DoseCount[] {
 }
 
 function listRescueDoses({ treatments, doseRecords }: SummaryRecords): DoseRecord[] {
+  const getTime = ({ takenAt, scheduledFor }: DoseRecord): string => takenAt ?? scheduledFor ?? '';
   const rescueIds = new Set(treatments.filter(({ isRescue }) => isRescue).map(({ id }) => id));
-  return doseRecords.filter(({ treatmentId, status }) => status === 'taken' && rescueIds.has(treatmentId));
+  return doseRecords
+    .filter(({ treatmentId, status }) => status === 'taken' && rescueIds.has(treatmentId))
+    .sort((first, second) => getTime(first).localeCompare(getTime(second)));
 }
 
 /** The one calculation behind Trends, the appointment summary and the report. */

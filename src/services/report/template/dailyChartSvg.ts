@@ -14,7 +14,7 @@ import type { ReportContext } from './ReportContext';
 const CHART_WIDTH = 520;
 const CHART_HEIGHTS = { severity: 104, mood: 70 };
 const FONT_SIZE = 7.5;
-const MAX_LEGEND_CHANGE_COUNT = 4;
+export const MAX_LEGEND_CHANGE_COUNT = 4;
 const { appointment: ACCENT_COLOR, onSurfaceVariant: LABEL_COLOR } = PRINT_COLORS;
 
 /** Each band is darker than the one below it, so they stay distinct on a black-and-white printer. */

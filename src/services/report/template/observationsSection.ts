@@ -29,26 +29,31 @@ function renderDetails(context: ReportContext, observation: Observation): HtmlVa
 }
 
 /** Each value names its scale, because WebKit does not repeat the table header on a new page. */
-function listObservationCells(context: ReportContext, observation: Observation): HtmlValue[] {
-  const { text, content } = context;
+function listObservationCells(
+  context: ReportContext,
+  observation: Observation,
+  hasMood: boolean,
+): HtmlValue[] {
+  const { text } = context;
   const { occurredAt, severity, mood } = observation;
   return [
     formatRecordedTime(context, occurredAt),
     severity !== null &&
       html`${renderSeveritySwatch(getSeverityBand(severity))}<b>${severity}</b
         ><span class="muted">/${MAX_SEVERITY}</span>`,
-    ...(content.parts.mood ? [mood !== null && text.common.moodLabel(mood)] : []),
+    ...(hasMood ? [mood !== null && text.common.moodLabel(mood)] : []),
     renderDetails(context, observation),
   ];
 }
 
 function renderMonths(context: ReportContext): HtmlValue {
   const { labels, text, content, formatDate } = context;
+  const hasMood = content.observations.some(({ mood }) => mood !== null);
   const columns = [
     { label: text.common.date, width: 22 },
     { label: text.common.severity, width: 10 },
-    ...(content.parts.mood ? [{ label: text.common.mood, width: 13 }] : []),
-    { label: labels.columns.details, width: content.parts.mood ? 55 : 68 },
+    ...(hasMood ? [{ label: text.common.mood, width: 13 }] : []),
+    { label: labels.columns.details, width: hasMood ? 55 : 68 },
   ];
   const months = groupItems(content.observations, ({ occurredAt }) =>
     getRecordedDate(occurredAt).slice(0, 7),
@@ -60,7 +65,7 @@ function renderMonths(context: ReportContext): HtmlValue {
     ),
     renderTable(
       columns,
-      observations.map((observation) => listObservationCells(context, observation)),
+      observations.map((observation) => listObservationCells(context, observation, hasMood)),
     ),
   ]);
 }

@@ -6,14 +6,14 @@ const RULE = '0.5pt solid #C9CAD8';
 // WebKit ignores `break-after: avoid`. There, `.heading::after` reserves the room of the first rows
 // inside the unsplittable heading, and its negative margin gives that room back.
 export const REPORT_STYLES = `
-h1 { font-size: 20pt; line-height: 1.1; font-weight: 800; letter-spacing: -0.3pt; }
+body { padding: 0 1pt; }
+h1 { margin-bottom: 3pt; font-size: 20pt; line-height: 1.1; font-weight: 800; letter-spacing: -0.3pt; }
 h2 { font-size: 13pt; font-weight: 800; }
 h3 { font-size: 9.5pt; font-weight: 700; }
 b { font-weight: 700; }
 svg { display: block; }
 .muted { color: ${onSurfaceVariant}; font-weight: 400; }
 .alert { color: ${error}; font-weight: 700; }
-.nowrap { white-space: nowrap; }
 .clipped { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 .unbroken, .heading, .row, tr { break-inside: avoid; }
 
@@ -51,7 +51,7 @@ header > div { max-width: 58%; }
 .columns > div { flex: 1; min-width: 0; }
 .columns > div + div { margin-left: 22pt; }
 .count { display: flex; align-items: center; }
-.count > :first-child { width: 44%; padding-right: 6pt; }
+.count > :first-child { width: 40%; padding-right: 6pt; }
 .count > svg { flex: 1; min-width: 0; height: 5pt; fill: ${appointment}; }
 .count > :last-child { width: 46pt; text-align: right; }
 
@@ -63,6 +63,7 @@ header > div { max-width: 58%; }
   display: inline-block; min-width: 10.5pt; border: 0.75pt solid ${appointment}; border-radius: 6pt;
   color: ${appointment}; font-size: 6.5pt; line-height: 9pt; font-weight: 700; text-align: center;
 }
+.row .swatch { margin: 0 3pt 0 0; }
 .checklist { display: flex; }
 .question .literal { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
 .checkbox {
@@ -73,6 +74,6 @@ header > div { max-width: 58%; }
 .photos { display: flex; padding-top: 8pt; }
 .photos figure { width: 32%; margin-right: 2%; }
 .photos figure:nth-child(3) { margin-right: 0; }
-.photos img { display: block; max-width: 100%; max-height: 180pt; border-radius: 3pt; }
+.photos img { display: block; max-width: 100%; max-height: 155pt; border-radius: 3pt; }
 .photos figcaption { padding-bottom: 2pt; font-size: 8pt; }
 `;

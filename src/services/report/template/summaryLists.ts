@@ -1,4 +1,5 @@
 import { listLatestResults } from '../../../domain/report/latestResults';
+import { listQuestions } from '../../../domain/report/reportContent';
 import { formatResultWithUnit } from '../../../domain/results/formatResultValue';
 import type { Result } from '../../../domain/results/result';
 import { getExpiryStatus } from '../../../domain/treatments/expiry';
@@ -15,15 +16,7 @@ import {
 } from './formatting';
 import { renderHeading, renderRow } from './layout';
 import type { ReportContext } from './ReportContext';
-
-const ROW_LIMITS = { labels: 5, seriousEvents: 3, results: 4, questions: 5 };
-/** With more current medicines than `MAX_MEDICINES_WITH_FULL_LISTS`, the other lists make room for them. */
-const REDUCED_ROW_LIMITS = { labels: 3, seriousEvents: 2, results: 2, questions: 3 };
-const MAX_MEDICINES_WITH_FULL_LISTS = 7;
-
-function getRowLimits({ content }: ReportContext): typeof ROW_LIMITS {
-  return content.currentTreatments.length > MAX_MEDICINES_WITH_FULL_LISTS ? REDUCED_ROW_LIMITS : ROW_LIMITS;
-}
+import { getRowLimits } from './summaryRowLimits';
 
 /** The heading says when the list is shortened. */
 function renderList(
@@ -70,15 +63,20 @@ export function renderSeriousEvents(context: ReportContext): HtmlValue {
     const details = joinParts(
       triggers.length > 0 && `${labels.triggersLabel} ${triggers.join(', ')}`,
       doses && `${labels.takenLabel} ${doses}`,
-      symptoms.join(', '),
     );
     const events = html`<span class="alert">${formatSeriousEvents(context, observation)}</span>`;
-    const severityText = severity !== null && ` · ${text.common.severityValue(severity)}`;
+    const description = joinParts(
+      severity !== null && text.common.severityValue(severity),
+      symptoms.join(', '),
+    );
     return renderRow(
       [21, 79],
       [
         formatRecordedTime(context, occurredAt),
-        [renderClippedLine([events, severityText]), renderClippedLine(details)],
+        [
+          renderClippedLine([events, description && ` · ${description}`]),
+          html`<div class="muted clipped">${details}</div>`,
+        ],
       ],
     );
   });
@@ -92,7 +90,7 @@ function renderMedicineRow(context: ReportContext, treatment: Treatment): Markup
   const isExpired = expiresOn !== null && getExpiryStatus(expiresOn, today) === 'expired';
   const date = formatDate(startDate);
   return renderRow(
-    [37, 41, 22],
+    [33, 45, 22],
     [
       html`<b><bdi>${formatTreatmentTitle(context, treatment)}</bdi></b>`,
       [
@@ -119,8 +117,8 @@ export function renderCurrentMedicines(context: ReportContext): HtmlValue {
 }
 
 function renderResultValue(context: ReportContext, result: Result): Markup {
-  return html`<b>${formatResultWithUnit(context, result)}</b>
-    <span class="muted nowrap">${context.formatDate(result.takenOn)}</span>`;
+  return html`<b>${formatResultWithUnit(context, result)}</b> ·
+    <span>${context.formatDate(result.takenOn)}</span>`;
 }
 
 export function renderLatestResults(context: ReportContext): HtmlValue {
@@ -150,8 +148,8 @@ export function renderLatestResults(context: ReportContext): HtmlValue {
 }
 
 export function renderQuestions(context: ReportContext): HtmlValue {
-  const rows = [...(context.content.visit?.prepItems ?? [])]
-    .sort((first, second) => Number(first.done) - Number(second.done))
-    .map((item) => renderRow([100], [html`<div class="question">${renderPreparationItem(item)}</div>`]));
+  const rows = listQuestions(context.content).map((item) =>
+    renderRow([100], [html`<div class="question">${renderPreparationItem(item)}</div>`]),
+  );
   return renderList(context, context.labels.questions, rows, getRowLimits(context).questions);
 }

@@ -53,9 +53,9 @@ function renderAlerts({ text, content: { profile } }: ReportContext): Markup {
   </div>`;
 }
 
-function renderFigure(count: number, label: string, suffix?: string): Markup {
+function renderFigure(count: number | null, label: string, suffix?: string): Markup {
   return html`<div>
-    <strong>${count}</strong> <b class="muted">${suffix}</b>
+    <strong>${count ?? '–'}</strong> <b class="muted">${suffix}</b>
     <div class="muted">${label}</div>
   </div>`;
 }
@@ -69,7 +69,10 @@ function renderFigures({ labels: { figures }, summary, content: { parts } }: Rep
     ${
       parts.observations && [
         renderFigure(entryDayCount, figures.entryDays, figures.ofTotal(days.length)),
-        renderFigure(severeDayCount, figures.severeDays(severeDayCount, MIN_SEVERE_SEVERITY)),
+        renderFigure(
+          summary.highestSeverity === null ? null : severeDayCount,
+          figures.severeDays(severeDayCount, MIN_SEVERE_SEVERITY),
+        ),
         renderFigure(seriousCount, figures.seriousEvents(seriousCount)),
       ]
     }
