@@ -1,1 +1,78 @@
-export const trends = {};
+export const trends = {
+  title: 'Trends',
+  recentDays: (dayCount: number): string => `Last ${dayCount} days`,
+  overview: 'Overview',
+  overviewInfo:
+    'These figures count what you entered, and the PDF report shows the same ones for the same period.\n\nA day without an entry is unknown: it never counts as a day without symptoms. A serious event is an observation that you marked as anaphylaxis, fainting or emergency care.',
+  empty: {
+    title: 'No observations in this period',
+    message: 'Your charts appear here as you add observations.',
+    action: 'Add an observation',
+  },
+  showAll: (count: number): string => `Show all ${count}`,
+  showFewer: 'Show fewer',
+  charts: {
+    severity: {
+      info: 'Each bar is the highest severity that you entered that day, or that week when the days are too narrow to see. A gap means that no severity was entered, not that you had no symptoms.\n\nTouch the chart or use the arrows to read a bar.',
+      empty: 'No severity entered in this period',
+    },
+    mood: {
+      info: 'Each bar is the lowest mood that you entered that day, or that week when the days are too narrow to see, from 1 (very low) to 5 (very good). A gap means that no mood was entered.\n\nTouch the chart or use the arrows to read a bar.',
+      empty: 'No mood entered in this period',
+    },
+    valueRange: (lowest: number, highest: number): string => `values from ${lowest} to ${highest}`,
+    moodValue: (mood: number, label: string): string => `Mood ${mood} · ${label}`,
+    showList: 'As a list',
+    previous: 'Earlier',
+    next: 'Later',
+  },
+  medicineChanges: {
+    title: 'Medicine changes',
+    info: 'A numbered line in the charts marks the day on which a medicine started, changed or stopped. Changes that are close together share a number.\n\nThe line shows when, not why. Your doctor can help you read it.',
+    marker: (markerNumber: number): string => `Marker ${markerNumber}`,
+  },
+  symptoms: {
+    title: 'Symptoms',
+    info: 'The number of days on which you entered each symptom. Several entries on one day count once. Choose a symptom to see its entries.',
+    empty: 'No symptoms entered in this period',
+  },
+  triggers: {
+    title: 'Triggers',
+    info: 'The number of days on which you noted each trigger. These are your own notes: the app does not look for causes. Choose a trigger to see its entries.',
+    empty: 'No triggers noted in this period',
+  },
+  seriousEvents: 'Serious events',
+  rescueDoses: {
+    title: 'Rescue doses',
+    info: 'Each dose that you recorded of a medicine marked as a rescue medicine.',
+  },
+  doses: {
+    title: 'Doses taken',
+    info: 'The doses that you recorded as taken or skipped. A dose that you did not record is unknown, and is not counted as missed.',
+    empty: 'No doses recorded in this period',
+  },
+  timeline: {
+    title: 'Photo timeline',
+    section: 'Photos',
+    open: 'Compare two dates',
+    openHint: 'All your photos, newest first',
+    emptyTitle: 'No photos yet',
+    emptyMessage: 'Add photos to your observations, then compare two dates here.',
+    photoPosition: (position: number, total: number): string => `photo ${position} of ${total}`,
+    chooseTwo: 'Choose two photos to compare',
+    chooseSecond: 'Choose a second photo',
+    viewPhoto: 'View photo',
+    compare: 'Compare',
+    clearSelection: 'Clear selection',
+  },
+  comparison: {
+    title: 'Compare photos',
+    interval: (dayCount: number): string => (dayCount === 1 ? '1 day apart' : `${dayCount} days apart`),
+    sameDay: 'Same day',
+    layouts: { sideBySide: 'Side by side', stacked: 'Stacked' },
+    photoOf: (date: string): string => `Photo of ${date}`,
+    fullScreen: 'View full screen',
+    missingTitle: 'One of these photos was deleted',
+    missingAction: 'Choose other photos',
+  },
+};
