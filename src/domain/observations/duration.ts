@@ -1,3 +1,5 @@
+import { parseNumber } from '../numbers/parseNumber';
+
 export const MINUTES_PER_HOUR = 60;
 
 /** The two inputs of a duration, as typed. */
@@ -22,15 +24,19 @@ export function toDurationText(durationMinutes: number | null): DurationText {
   };
 }
 
-/** Returns 0 for blank `text`, and NaN unless it is a number with at most two decimals. */
-function parseHundredths(text: string): number {
-  const numberText = text.trim().replace(',', '.');
-  return /^\d{0,6}(\.\d{1,2})?$/.test(numberText) ? Math.round(Number(numberText) * 100) : NaN;
+const MAX_INPUT_VALUE = 1_000_000;
+
+/** Returns 0 for blank `text`, and NaN for a negative, ambiguous or unreadable one. */
+function parseInput(text: string): number {
+  const parsedNumber = parseNumber(text, '');
+  const value = parsedNumber.type === 'valid' ? (parsedNumber.value ?? 0) : NaN;
+  return value >= 0 && value <= MAX_INPUT_VALUE ? value : NaN;
 }
 
 /** Returns the total in minutes, null when both inputs are blank, and `invalid` unless it is whole. */
 export function parseDuration({ hours, minutes }: DurationText): number | null | 'invalid' {
   if (hours.trim() === '' && minutes.trim() === '') return null;
-  const durationMinutes = (parseHundredths(hours) * MINUTES_PER_HOUR + parseHundredths(minutes)) / 100;
+  // toFixed removes the binary error of a product such as 4.1 × 60.
+  const durationMinutes = Number((parseInput(hours) * MINUTES_PER_HOUR + parseInput(minutes)).toFixed(6));
   return Number.isInteger(durationMinutes) ? durationMinutes : 'invalid';
 }

@@ -88,8 +88,8 @@ export function toObservationContent(values: ObservationFormValues): Observation
   };
 }
 
-export function countExcessCharacters(notes: string): number {
-  return Math.max(0, notes.trim().length - MAX_NOTES_LENGTH);
+export function areNotesTooLong(notes: string): boolean {
+  return notes.trim().length > MAX_NOTES_LENGTH;
 }
 
 /** Returns the first reason that `values` cannot be saved. */
@@ -99,7 +99,7 @@ export function findObservationProblem(
 ): ObservationProblem | null {
   if (!hasDetail(toObservationContent(values))) return 'missingDetail';
   if (isTooFarInFuture(values.occurredAt, currentTime)) return 'futureTime';
-  if (countExcessCharacters(values.notes) > 0) return 'notesTooLong';
+  if (areNotesTooLong(values.notes)) return 'notesTooLong';
   return parseDuration(values.duration) === 'invalid' ? 'invalidDuration' : null;
 }
 

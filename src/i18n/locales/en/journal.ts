@@ -25,7 +25,6 @@ export const journal = {
   },
   detail: {
     logAgain: 'Log again',
-    severityOutOf: (band: string): string => `${band}, out of 10`,
     missingTitle: 'This observation is gone',
     missingMessage: 'It is no longer in your journal.',
   },
@@ -58,8 +57,7 @@ export const journal = {
     savedAsFrequent: (label: string): string => `“${label}” is now a frequent symptom`,
     severityScale: '0 none · 10 worst',
     notesPlaceholder: 'What happened, what helped…',
-    notesTooLong: (count: number): string =>
-      `Your notes are ${count === 1 ? '1 character' : `${count} characters`} too long. Nothing was cut.`,
+    notesTooLong: 'Your notes are over 2,000 characters. Nothing was cut.',
     moreDetails: 'More details',
     moreDetailsHint: 'Triggers, duration, serious events',
     hours: 'Hours',
@@ -128,6 +126,7 @@ export const journal = {
     add: 'Add frequent symptom',
     edit: 'Edit frequent symptom',
     label: 'Symptom',
+    editHint: 'Tap a symptom to rename or delete it.',
     renameHint: 'Past observations keep their wording.',
     useCount: (count: number): string => {
       if (count === 0) return 'Not picked yet';

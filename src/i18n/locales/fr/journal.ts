@@ -26,7 +26,6 @@ export const journal: Dictionary['journal'] = {
   },
   detail: {
     logAgain: 'Noter à nouveau',
-    severityOutOf: (band) => `${band}, sur 10`,
     missingTitle: 'Cette observation n’existe plus',
     missingMessage: 'Elle ne figure plus dans votre journal.',
   },
@@ -59,8 +58,7 @@ export const journal: Dictionary['journal'] = {
     savedAsFrequent: (label) => `« ${label} » est maintenant un symptôme fréquent`,
     severityScale: '0 aucune · 10 maximale',
     notesPlaceholder: 'Ce qui s’est passé, ce qui a aidé…',
-    notesTooLong: (count) =>
-      `Vos notes ont ${count === 1 ? '1 caractère' : `${count} caractères`} de trop. Rien n’a été coupé.`,
+    notesTooLong: 'Vos notes dépassent 2 000 caractères. Rien n’a été coupé.',
     moreDetails: 'Plus de détails',
     moreDetailsHint: 'Déclencheurs, durée, événements graves',
     hours: 'Heures',
@@ -135,6 +133,7 @@ export const journal: Dictionary['journal'] = {
     add: 'Ajouter un symptôme fréquent',
     edit: 'Modifier le symptôme fréquent',
     label: 'Symptôme',
+    editHint: 'Touchez un symptôme pour le renommer ou le supprimer.',
     renameHint: 'Les observations passées gardent leur libellé.',
     useCount: (count) => (count === 0 ? 'Pas encore choisi' : `Choisi ${count} fois`),
     moveUp: (label) => `Monter ${label}`,

@@ -1,0 +1,50 @@
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { toObservationContent } from '../../domain/observations/observationForm';
+import { useDraft } from '../../hooks/journal/useObservations';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useLocalization } from '../../hooks/useLocalization';
+import { formatObservationTitle } from '../../i18n/formatObservation';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { SPACING } from '../../theme/metrics';
+import { NextVisitTile } from '../care/NextVisitTile';
+import { Notice } from '../ui/Notice';
+
+function DraftNotice(): ReactElement | null {
+  const localization = useLocalization();
+  const navigation = useAppNavigation();
+  const { data: draft } = useDraft();
+  if (!draft) return null;
+  const { title, resume } = localization.text.journal.draft;
+  return (
+    <Notice
+      icon={FilePenLine}
+      title={title}
+      message={formatObservationTitle(localization, toObservationContent(draft.values))}
+      action={{
+        label: resume,
+        onPress: () => navigation.navigate('ObservationEditor', { shouldResumeDraft: true }),
+      }}
+    />
+  );
+}
+
+/** What sits above the observations. Each part renders nothing without data. */
+export function JournalOverview(): ReactElement {
+  const hasLargeText = useHasLargeText();
+  return (
+    <View style={styles.overview}>
+      <DraftNotice />
+      <View style={[styles.tiles, !hasLargeText && styles.tileRow]}>
+        <NextVisitTile />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: SPACING.cardGap, paddingTop: SPACING.xs },
+  tiles: { gap: SPACING.cardGap },
+  tileRow: { flexDirection: 'row' },
+});
