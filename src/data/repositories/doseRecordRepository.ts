@@ -30,3 +30,24 @@ export function listDoseRecordsInRange(
     endDate,
   ]);
 }
+
+export function listObservationDoseRecords(sql: SqlExecutor, observationId: string): Promise<DoseRecord[]> {
+  return doseRecordTable.selectRecords(sql, 'WHERE observationId = ?', [observationId]);
+}
+
+/** Returns the latest `maxCount` records of a treatment, newest first. */
+export function listLatestDoseRecords(
+  sql: SqlExecutor,
+  treatmentId: string,
+  maxCount: number,
+): Promise<DoseRecord[]> {
+  return doseRecordTable.selectRecords(
+    sql,
+    'WHERE treatmentId = ? ORDER BY doseDate DESC, coalesce(scheduledFor, takenAt) DESC LIMIT ?',
+    [treatmentId, maxCount],
+  );
+}
+
+export function countTreatmentDoseRecords(sql: SqlExecutor, treatmentId: string): Promise<number> {
+  return doseRecordTable.countRecords(sql, 'WHERE treatmentId = ?', [treatmentId]);
+}

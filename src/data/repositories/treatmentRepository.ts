@@ -1,5 +1,5 @@
 import type { Treatment } from '../../domain/treatments/treatment';
-import type { DateRange } from '../../domain/time/localDate';
+import { MAX_LOCAL_DATE, type DateRange, type LocalDate } from '../../domain/time/localDate';
 import type { SqlExecutor } from '../../platform/DatabaseDriver';
 import { RecordTable } from '../db/RecordTable';
 
@@ -32,4 +32,19 @@ export function listTreatmentsInRange(
     'WHERE (endDate IS NULL OR endDate >= ?) AND startDate <= ? ORDER BY startDate, name, rowid',
     [startDate, endDate],
   );
+}
+
+/** Returns the treatments that stop on or after `date`, or never, by start date. */
+export function listTreatmentsFromDate(sql: SqlExecutor, date: LocalDate): Promise<Treatment[]> {
+  return listTreatmentsInRange(sql, { startDate: date, endDate: MAX_LOCAL_DATE });
+}
+
+export function listAllTreatments(sql: SqlExecutor): Promise<Treatment[]> {
+  return treatmentTable.selectRecords(sql, 'ORDER BY startDate, name, rowid');
+}
+
+export function listTreatmentsByIds(sql: SqlExecutor, ids: readonly string[]): Promise<Treatment[]> {
+  return treatmentTable.selectRecords(sql, 'WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(ids),
+  ]);
 }

@@ -2,7 +2,7 @@ import { object, string, type ObjectSchema } from 'yup';
 import { idSchema, localDateTimeSchema, timestampSchema } from '../records/fieldSchemas';
 import type { LocalDate, LocalDateTime } from '../time/localDate';
 import type { Timestamp } from '../time/timestamp';
-import { doseAmountSchema, doseUnitSchema, type DoseUnit } from '../treatments/treatment';
+import { doseAmountSchema, doseUnitSchema, type DoseUnit, type Treatment } from '../treatments/treatment';
 
 export const DOSE_STATUSES = ['taken', 'skipped'] as const;
 export type DoseStatus = (typeof DOSE_STATUSES)[number];
@@ -36,9 +36,27 @@ export const doseRecordSchema: ObjectSchema<DoseRecord> = object({
     ({ takenAt, scheduledFor }) => takenAt !== null || scheduledFor !== null,
   );
 
-/** A scheduled dose counts for its scheduled day, even when it is taken after midnight. */
-export function getDoseDate({ id, scheduledFor, takenAt }: DoseRecord): LocalDate {
+/** Returns the scheduled wall-clock time, or the one at which an unscheduled dose was taken. */
+export function getDoseDateTime({ id, scheduledFor, takenAt }: DoseRecord): LocalDateTime {
   const dateTime = scheduledFor ?? takenAt;
   if (dateTime === null) throw new Error(`dose record ${id} has neither scheduledFor nor takenAt`);
-  return dateTime.slice(0, 10);
+  return dateTime.slice(0, 16);
+}
+
+/** A scheduled dose counts for its scheduled day, even when it is taken after midnight. */
+export function getDoseDate(record: DoseRecord): LocalDate {
+  return getDoseDateTime(record).slice(0, 10);
+}
+
+export function createUnscheduledDose(id: string, treatment: Treatment, takenAt: Timestamp): DoseRecord {
+  return {
+    id,
+    treatmentId: treatment.id,
+    status: 'taken',
+    takenAt,
+    amount: treatment.dose,
+    doseUnit: treatment.doseUnit,
+    scheduledFor: null,
+    observationId: null,
+  };
 }

@@ -14,6 +14,9 @@ export interface DateRange {
   endDate: LocalDate;
 }
 
+/** The `endDate` of a range that has no end. */
+export const MAX_LOCAL_DATE: LocalDate = '9999-12-31';
+
 export function padNumber(value: number, digitCount = 2): string {
   return String(value).padStart(digitCount, '0');
 }

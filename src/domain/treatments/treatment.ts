@@ -83,3 +83,21 @@ export function isTreatmentCurrent(treatment: Treatment, today: LocalDate): bool
 export function listDoseTimes({ schedule, reminderTimes }: Treatment): LocalTime[] {
   return schedule.type === 'asNeeded' ? [] : [...new Set(reminderTimes)].sort();
 }
+
+/** Orders rescue medicines first, then by name, then by the earlier expiry. */
+export function sortTreatments(treatments: readonly Treatment[]): Treatment[] {
+  return [...treatments].sort(
+    (first, second) =>
+      Number(second.isRescue) - Number(first.isRescue) ||
+      first.name.localeCompare(second.name) ||
+      (first.expiresOn ?? '').localeCompare(second.expiresOn ?? ''),
+  );
+}
+
+export function listAsNeededTreatments(treatments: readonly Treatment[], date: LocalDate): Treatment[] {
+  return sortTreatments(
+    treatments.filter(
+      (treatment) => treatment.schedule.type === 'asNeeded' && isTreatmentCurrent(treatment, date),
+    ),
+  );
+}

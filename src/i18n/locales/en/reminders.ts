@@ -1,1 +1,30 @@
-export const reminders = {};
+export const reminders = {
+  system: {
+    medicineChannel: 'Medicine reminders',
+    generalChannel: 'Appointments and expiry dates',
+    takenAction: 'Taken',
+  },
+  notification: {
+    dose: (medicines: string): string => `Time for ${medicines}`,
+    hiddenDose: 'Time for your medicine',
+    hiddenDoses: 'Time for your medicines',
+    skipIfTaken: 'Skip this if you have already taken it.',
+    appointment: 'Appointment reminder',
+    appointmentWith: (doctor: string): string => `Appointment with ${doctor}`,
+    hiddenMedicine: 'One of your medicines',
+    expiry: (medicine: string, dayCount: number): string =>
+      dayCount === 0 ? `${medicine} expires today` : `${medicine} expires in ${dayCount} days`,
+    expiryBody: 'Remember to replace it.',
+    refreshTitle: 'Open Mastlight to keep your reminders',
+    refreshBody: 'Your next reminders are set as soon as you open the app.',
+  },
+  notificationsOff: 'Notifications off',
+  notificationsOffMessage: 'Your reminders are saved, but they can’t reach you until notifications are on.',
+  turnOn: 'Turn on notifications',
+  inexactTitle: 'Reminders may be late',
+  inexactMessage: 'Allow alarms and reminders for Mastlight, or they can arrive up to an hour late.',
+  allowAlarms: 'Allow alarms',
+  failedTitle: 'Some reminders aren’t set',
+  failedMessage: 'Your records are saved, but this device didn’t accept every reminder.',
+  treatmentMissing: 'This medicine was deleted, so no dose was recorded.',
+};

@@ -1,0 +1,48 @@
+import { shiftDate, toLocalDate } from '../time/localDate';
+import { getRecordedDate, toTimestamp, type Timestamp } from '../time/timestamp';
+import { findNextDoseDate } from '../treatments/doseDates';
+import { getDueTime, listScheduledDoses, type DoseSources, type ScheduledDose } from './dayDoses';
+
+const HOUR_MS = 3_600_000;
+/** How long a dose from the evening before is still offered after its time. */
+const LAST_NIGHT_WINDOW_MS = 8 * HOUR_MS;
+/** How long an open dose stays the next one after its time. */
+const NEXT_DOSE_WINDOW_MS = 2 * HOUR_MS;
+
+type DoseTime = Pick<ScheduledDose, 'date' | 'time'>;
+
+function isDueSince(dose: DoseTime, currentTime: Date, windowMs: number): boolean {
+  return getDueTime(dose).getTime() >= currentTime.getTime() - windowMs;
+}
+
+/** Returns the `takenAt` of a dose ticked at `currentTime`: null when an earlier day is being corrected. */
+export function getTakenAt(dose: DoseTime, currentTime: Date): Timestamp | null {
+  const isRecent =
+    dose.date >= toLocalDate(currentTime) || isDueSince(dose, currentTime, LAST_NIGHT_WINDOW_MS);
+  return isRecent ? toTimestamp(currentTime) : null;
+}
+
+/** Returns yesterday's late doses, except those taken before midnight. */
+export function listLastNightDoses(sources: DoseSources, currentTime: Date): ScheduledDose[] {
+  const yesterday = shiftDate(toLocalDate(currentTime), -1);
+  return listScheduledDoses(sources, yesterday).filter((dose) => {
+    const takenAt = dose.record?.takenAt;
+    const isTakenBeforeMidnight = takenAt ? getRecordedDate(takenAt) <= yesterday : false;
+    return !isTakenBeforeMidnight && isDueSince(dose, currentTime, LAST_NIGHT_WINDOW_MS);
+  });
+}
+
+/** Returns the first open dose that is due soon or was due recently. One without a time is due all day. */
+export function findNextDose(sources: DoseSources, currentTime: Date): ScheduledDose | null {
+  const today = toLocalDate(currentTime);
+  const [nextDate] = sources.treatments
+    .flatMap((treatment) => findNextDoseDate(treatment, shiftDate(today, 1)) ?? [])
+    .sort();
+  const openDoses = [shiftDate(today, -1), today, ...(nextDate ? [nextDate] : [])]
+    .flatMap((date) => listScheduledDoses(sources, date))
+    .filter(({ record }) => record === null);
+  const nextDose = openDoses.find((dose) =>
+    dose.time === null ? dose.date >= today : isDueSince(dose, currentTime, NEXT_DOSE_WINDOW_MS),
+  );
+  return nextDose ?? null;
+}

@@ -1,0 +1,38 @@
+import type { Appointment } from '../appointments/appointment';
+import { shiftDate, toInstant } from '../time/localDate';
+import { toEpochMs } from '../time/timestamp';
+import { EXPIRY_WARNING_DAYS } from '../treatments/expiry';
+import { isTreatmentCurrent, type Treatment } from '../treatments/treatment';
+import type { DatedReminder } from './reminder';
+
+const EXPIRY_REMINDER_TIME = '09:00';
+
+/** Includes reminders whose time has passed. */
+export function listAppointmentReminders(appointment: Appointment): DatedReminder[] {
+  const { id, status, startsAt, reminderMinutes } = appointment;
+  if (status !== 'upcoming' || reminderMinutes === null) return [];
+  return [
+    {
+      identifier: `appointment:${id}`,
+      trigger: { type: 'date', date: new Date(toEpochMs(startsAt) - reminderMinutes * 60_000) },
+      subject: { type: 'appointment', appointment },
+    },
+  ];
+}
+
+/** Includes reminders whose time has passed. */
+export function listExpiryReminders(treatment: Treatment): DatedReminder[] {
+  const { id, expiresOn } = treatment;
+  if (expiresOn === null) return [];
+  return [EXPIRY_WARNING_DAYS, 0].flatMap((remainingDays): DatedReminder[] => {
+    const date = shiftDate(expiresOn, -remainingDays);
+    if (!isTreatmentCurrent(treatment, date)) return [];
+    return [
+      {
+        identifier: `expiry:${id}:${remainingDays}`,
+        trigger: { type: 'date', date: toInstant(date, EXPIRY_REMINDER_TIME) },
+        subject: { type: 'expiry', treatment, remainingDays },
+      },
+    ];
+  });
+}
