@@ -31,3 +31,9 @@ export function useCurrentTime(): Date {
 export function useToday(): LocalDate {
   return useClockValue(toLocalDate);
 }
+
+/** Returns the IANA name of the device's zone, and re-renders when it changes. */
+export function useTimeZone(): string {
+  const { clock } = useDevice();
+  return useClockValue(() => clock.getTimeZone());
+}

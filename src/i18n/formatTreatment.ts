@@ -87,3 +87,20 @@ export function formatExpiry(
   if (status === 'valid') return labels.onDate(formatDate(expiresOn));
   return expiresOn === today ? labels.today : labels.inDays(countDaysBetween(today, expiresOn));
 }
+
+/** Returns the title, with what tells it apart when another of `choices` has the same one, such as a second pen. */
+export function formatTreatmentChoice(
+  localization: Localization,
+  treatment: Treatment,
+  choices: readonly Treatment[],
+): string {
+  const title = formatTreatmentTitle(localization, treatment);
+  const isUnique = choices.every(
+    (choice) => choice.id === treatment.id || formatTreatmentTitle(localization, choice) !== title,
+  );
+  const { frequency, expiresOn } = treatment;
+  const expiryText =
+    expiresOn && localization.text.medicines.expiry.onDate(localization.formatDate(expiresOn));
+  const distinction = frequency || expiryText;
+  return isUnique || !distinction ? title : `${title} · ${distinction}`;
+}

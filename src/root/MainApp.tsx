@@ -9,6 +9,7 @@ import { RootStack } from '../navigation/RootStack';
 import type { Services } from '../services/Services';
 import { useTheme } from '../theme/useTheme';
 import { AppLockGate } from './AppLockGate';
+import { ReminderProvider } from './ReminderProvider';
 
 const IMPORT_STATE: InitialState = { routes: [{ name: 'Tabs' }, { name: 'Import' }] };
 const DOCUMENT_TITLE = { enabled: false };
@@ -33,7 +34,9 @@ export function MainApp({ services, shouldOpenImport }: MainAppProps): ReactElem
         >
           <AppLockGate>
             <OverlayProvider>
-              <RootStack />
+              <ReminderProvider>
+                <RootStack />
+              </ReminderProvider>
             </OverlayProvider>
           </AppLockGate>
         </NavigationContainer>

@@ -48,7 +48,11 @@ export function getDoseDate(record: DoseRecord): LocalDate {
   return getDoseDateTime(record).slice(0, 10);
 }
 
-export function createUnscheduledDose(id: string, treatment: Treatment, takenAt: Timestamp): DoseRecord {
+export function createUnscheduledDose(
+  id: string,
+  treatment: Pick<Treatment, 'id' | 'dose' | 'doseUnit'>,
+  takenAt: Timestamp,
+): DoseRecord {
   return {
     id,
     treatmentId: treatment.id,

@@ -4,7 +4,12 @@ import {
   listTreatmentsInRange,
   treatmentTable,
 } from '../../data/repositories/treatmentRepository';
-import { findScheduledDose, getScheduledFor, type DoseSources } from '../../domain/doses/dayDoses';
+import {
+  findScheduledDose,
+  getScheduledFor,
+  type DoseSources,
+  type RecordedDose,
+} from '../../domain/doses/dayDoses';
 import { doseRecordSchema, type DoseRecord, type DoseStatus } from '../../domain/doses/doseRecord';
 import { getTakenAt } from '../../domain/doses/doseTiming';
 import {
@@ -51,7 +56,7 @@ export interface DoseOutcome {
 export function recordScheduledDose(
   { database, clock }: Services,
   outcome: DoseOutcome,
-): Promise<DoseRecord | null> {
+): Promise<RecordedDose | null> {
   const { treatmentId, date, status } = outcome;
   return database.runTransaction(async (sql) => {
     const sources = await readDoseSources(sql, { startDate: date, endDate: date });
@@ -66,7 +71,7 @@ export function recordScheduledDose(
       sources.doseRecords.find(
         (record) => record.treatmentId === treatment.id && record.scheduledFor === scheduledFor,
       );
-    if (existingRecord?.status === status) return existingRecord;
+    if (existingRecord?.status === status) return { treatment, record: existingRecord };
 
     const record: DoseRecord = {
       id: existingRecord?.id ?? createId(),
@@ -79,7 +84,7 @@ export function recordScheduledDose(
       observationId: existingRecord?.observationId ?? null,
     };
     await doseRecordTable.saveRecord(sql, record);
-    return record;
+    return { treatment, record };
   });
 }
 

@@ -1,8 +1,8 @@
+import type { Appointment } from '../../domain/appointments/appointment';
+import { getLocalStart } from '../../domain/appointments/appointmentTime';
 import type { Doctor } from '../../domain/doctors/doctor';
 import type { DoseSubject, Reminder, ReminderSubject } from '../../domain/reminders/reminder';
 import { getReminderTarget, type ReminderTarget } from '../../domain/reminders/reminderTarget';
-import type { Appointment } from '../../domain/appointments/appointment';
-import { toLocalDate, toLocalTime } from '../../domain/time/localDate';
 import type { Localization } from '../../i18n/createLocalization';
 import { formatCompactTreatmentTitle } from '../../i18n/formatTreatment';
 import type { NotificationRequest } from '../../platform/Scheduler';
@@ -36,8 +36,8 @@ function formatDoseText({ treatments, date }: DoseSubject, context: TextContext)
 function formatAppointmentText(appointment: Appointment, context: TextContext): NotificationText {
   const { text, formatDate, formatTime } = context.localization;
   const labels = text.reminders.notification;
-  const startTime = new Date(appointment.startsAt);
-  const when = `${formatDate(toLocalDate(startTime), 'weekdayDayMonth')}, ${formatTime(toLocalTime(startTime))}`;
+  const { date, time } = getLocalStart(appointment);
+  const when = `${formatDate(date, 'weekdayDayMonth')}, ${formatTime(time)}`;
   if (context.shouldHideDetails) return { title: labels.appointment, body: when };
 
   const doctor = context.doctors.find(({ id }) => id === appointment.doctorId);

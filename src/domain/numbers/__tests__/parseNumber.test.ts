@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { LOCALES } from '../../../../test/fakes/FakeLocaleSource';
 import { createFormatter } from '../../../i18n/createFormatter';
 import { parseDose } from '../parseDose';

@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { useMedicineChoices } from '../../hooks/medicines/useDoses';
+import { useLocalization } from '../../hooks/useLocalization';
+import { formatTreatmentChoice } from '../../i18n/formatTreatment';
+import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
+import { Field } from '../ui/fields/Field';
+
+interface MedicinesTakenFieldProps {
+  /** Treatment ids. */
+  value: readonly string[];
+  onChange: (treatmentIds: string[]) => void;
+}
+
+/** Offers the current as-needed medicines, and any that was selected at first. Renders nothing without one. */
+export function MedicinesTakenField({ value, onChange }: MedicinesTakenFieldProps): ReactElement | null {
+  const localization = useLocalization();
+  const [initialIds] = useState(value);
+  const choices = useMedicineChoices(initialIds).data ?? [];
+  if (choices.length === 0) return null;
+
+  const label = localization.text.medicines.doses.medicinesTaken;
+  return (
+    <Field label={label}>
+      <ChipGroup accessibilityLabel={label}>
+        {choices.map((treatment) => {
+          const isSelected = value.includes(treatment.id);
+          return (
+            <Chip
+              key={treatment.id}
+              label={formatTreatmentChoice(localization, treatment, choices)}
+              isSelected={isSelected}
+              onPress={() =>
+                onChange(isSelected ? value.filter((id) => id !== treatment.id) : [...value, treatment.id])
+              }
+            />
+          );
+        })}
+      </ChipGroup>
+    </Field>
+  );
+}

@@ -1,0 +1,41 @@
+import Pill from 'lucide-react-native/icons/pill';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { findNextDose } from '../../domain/doses/doseTiming';
+import { useUpcomingDoseSources } from '../../hooks/medicines/useDoses';
+import { useCurrentTime, useToday } from '../../hooks/useCurrentTime';
+import { useLocalization } from '../../hooks/useLocalization';
+import { formatRelativeDate } from '../../i18n/formatRelativeDate';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { FigureTile } from '../ui/FigureTile';
+
+/** Renders nothing without a coming dose. */
+export function NextDoseTile(): ReactElement | null {
+  const localization = useLocalization();
+  const navigation = useAppNavigation();
+  const currentTime = useCurrentTime();
+  const today = useToday();
+  const sources = useUpcomingDoseSources().data;
+  const dose = sources && findNextDose(sources, currentTime);
+  if (!dose) return null;
+
+  const { treatment, date, time } = dose;
+  const dateText = formatRelativeDate(localization, date, today, 'shortWeekdayDayMonth');
+  const timeText = time && localization.formatTime(time);
+  const dueText = date === today ? (timeText ?? dateText) : [dateText, timeText].filter(Boolean).join(' ');
+  return (
+    <View style={styles.tile}>
+      <FigureTile
+        variant="summary"
+        icon={Pill}
+        label={localization.text.medicines.doses.nextDose}
+        value={`${treatment.name} · ${dueText}`}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Health', params: { section: 'medicines' } })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1 },
+});
