@@ -1,3 +1,5 @@
+import { ExportScreen } from '../../screens/more/ExportScreen';
+import { ImportScreen } from '../../screens/more/ImportScreen';
 import type { ScreenMap } from '../routes';
 
 export type BackupRoutes = {
@@ -5,4 +7,4 @@ export type BackupRoutes = {
   Import: undefined;
 };
 
-export const backupScreens: ScreenMap<keyof BackupRoutes> = {};
+export const backupScreens: ScreenMap<keyof BackupRoutes> = { Export: ExportScreen, Import: ImportScreen };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { JsonStreamParser } from '../JsonStreamParser';
 
 const textArbitrary = fc.string({

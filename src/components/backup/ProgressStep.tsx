@@ -1,0 +1,42 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLocalization } from '../../hooks/useLocalization';
+import { SPACING } from '../../theme/metrics';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ProgressBar } from '../ui/ProgressBar';
+import { StackScreen } from '../ui/StackScreen';
+
+interface ProgressStepProps {
+  screenTitle: string;
+  icon: LucideIcon;
+  title: string;
+  task: { progress: number; cancelTask: () => void };
+}
+
+export function ProgressStep({ screenTitle, icon, title, task }: ProgressStepProps): ReactElement {
+  const { backup, common } = useLocalization().text;
+  useAnnouncement(title);
+  return (
+    <StackScreen
+      title={screenTitle}
+      footer={<Button variant="secondary" label={common.cancel} onPress={task.cancelTask} />}
+    >
+      <EmptyState icon={icon} title={title} message={backup.keepOpen}>
+        <View style={styles.progress}>
+          <ProgressBar progress={task.progress} label={title} />
+          <AppText variant="label" color="onSurfaceVariant" align="center" isTabular aria-hidden>
+            {backup.percentage(Math.round(task.progress * 100))}
+          </AppText>
+        </View>
+      </EmptyState>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { width: '100%', maxWidth: 320, marginTop: SPACING.lg, gap: SPACING.sm },
+});
