@@ -1,4 +1,5 @@
 import { countDaysBetween, shiftDate, type LocalDate } from '../domain/time/localDate';
+import { findLastDoseDate } from '../domain/treatments/doseDates';
 import { getExpiryStatus } from '../domain/treatments/expiry';
 import { listWeekdays, WEEKDAYS, type Schedule, type Weekday } from '../domain/treatments/schedule';
 import { listDoseTimes, type DoseUnit, type Treatment } from '../domain/treatments/treatment';
@@ -103,4 +104,30 @@ export function formatTreatmentChoice(
     expiresOn && localization.text.medicines.expiry.onDate(localization.formatDate(expiresOn));
   const distinction = frequency || expiryText;
   return isUnique || !distinction ? title : `${title} · ${distinction}`;
+}
+
+/** Returns "Starts 17 Jan 2027", "Since 1 Jan 2027" or "1 Jan 2027 – 10 Jan 2027". */
+export function formatTreatmentPeriod(
+  { text, formatDate }: Localization,
+  { startDate, endDate }: Treatment,
+  today: LocalDate,
+): string {
+  if (startDate > today) return text.medicines.list.starts(formatDate(startDate));
+  if (endDate === null) return text.medicines.history.since(formatDate(startDate));
+  return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+}
+
+/** Says which day is the last, since `endDate` itself has no dose. Returns null without an `endDate`. */
+export function formatLastDose(
+  { text, formatDate }: Localization,
+  treatment: Pick<Treatment, 'schedule' | 'startDate' | 'endDate' | 'reminderTimes'>,
+): string | null {
+  const labels = text.medicines.editor;
+  const { schedule, endDate, reminderTimes } = treatment;
+  if (endDate === null) return null;
+  if (schedule.type === 'asNeeded') return labels.lastDay(formatDate(shiftDate(endDate, -1), 'full'));
+  const lastDate = findLastDoseDate(treatment);
+  if (lastDate === null) return labels.noDose;
+  const dateText = formatDate(lastDate, 'full');
+  return reminderTimes.length > 0 ? labels.lastReminder(dateText) : labels.lastDose(dateText);
 }

@@ -1,6 +1,7 @@
-import { shiftDate, toLocalDate } from '../time/localDate';
+import { shiftDate, toLocalDate, type LocalDate } from '../time/localDate';
 import { getRecordedDate, toTimestamp, type Timestamp } from '../time/timestamp';
 import { findNextDoseDate } from '../treatments/doseDates';
+import type { Treatment } from '../treatments/treatment';
 import { getDueTime, listScheduledDoses, type DoseSources, type ScheduledDose } from './dayDoses';
 
 const HOUR_MS = 3_600_000;
@@ -45,4 +46,12 @@ export function findNextDose(sources: DoseSources, currentTime: Date): Scheduled
     dose.time === null ? dose.date >= today : isDueSince(dose, currentTime, NEXT_DOSE_WINDOW_MS),
   );
   return nextDose ?? null;
+}
+
+/** Returns today while one of the treatment's doses is open, and otherwise its next day with a dose. */
+export function findNextOpenDoseDate(treatment: Treatment, sources: DoseSources, today: LocalDate): LocalDate | null {
+  const isOpenToday = listScheduledDoses(sources, today).some(
+    (dose) => dose.treatment.id === treatment.id && dose.record === null,
+  );
+  return isOpenToday ? today : findNextDoseDate(treatment, shiftDate(today, 1));
 }

@@ -101,3 +101,7 @@ export function listAsNeededTreatments(treatments: readonly Treatment[], date: L
     ),
   );
 }
+
+export function hasReminders(treatment: Treatment): boolean {
+  return listDoseTimes(treatment).length > 0 || treatment.expiresOn !== null;
+}
