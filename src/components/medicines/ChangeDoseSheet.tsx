@@ -1,7 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { createDoseChangeSchema, toDoseAmount, toDoseValues, type DoseValues } from '../../domain/doses/doseForm';
+import {
+  createDoseChangeSchema,
+  toDoseAmount,
+  toDoseValues,
+  type DoseValues,
+} from '../../domain/doses/doseForm';
 import type { Treatment } from '../../domain/treatments/treatment';
 import { useMedicineFormContext } from '../../hooks/medicines/useMedicineFormContext';
 import { useChangeDose } from '../../hooks/medicines/useTreatments';

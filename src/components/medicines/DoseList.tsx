@@ -72,7 +72,11 @@ export function DoseList({
         {children}
       </RowGroup>
       {editedDose && (
-        <EditDoseSheet dose={editedDose} onRemove={doseActions.removeDose} onClose={() => setEditedDose(null)} />
+        <EditDoseSheet
+          dose={editedDose}
+          onRemove={doseActions.removeDose}
+          onClose={() => setEditedDose(null)}
+        />
       )}
       {isLogSheetOpen && (
         <LogDoseSheet treatments={asNeededTreatments} date={date} onClose={() => setIsLogSheetOpen(false)} />

@@ -18,7 +18,12 @@ interface ScheduledDoseRowProps extends DoseActions {
 }
 
 /** The row toggles Taken. Its button skips an open dose, reopens a skipped one and edits a taken one. */
-export function ScheduledDoseRow({ dose, recordDose, removeDose, onEdit }: ScheduledDoseRowProps): ReactElement {
+export function ScheduledDoseRow({
+  dose,
+  recordDose,
+  removeDose,
+  onEdit,
+}: ScheduledDoseRowProps): ReactElement {
   const localization = useLocalization();
   const labels = localization.text.medicines.doses;
   const { treatment, date, time, record } = dose;
@@ -29,7 +34,8 @@ export function ScheduledDoseRow({ dose, recordDose, removeDose, onEdit }: Sched
   const timeText = time === null ? undefined : localization.formatTime(time);
   const instructions = [time === null && labels.anyTime, treatment.frequency].filter(Boolean).join(' · ');
   const doseName = joinLabels(title, timeText);
-  const recordStatus = (status: DoseStatus): void => recordDose({ treatmentId: treatment.id, date, time, status });
+  const recordStatus = (status: DoseStatus): void =>
+    recordDose({ treatmentId: treatment.id, date, time, status });
 
   function getButtonProps(): Parameters<typeof IconButton>[0] {
     if (record === null) {

@@ -26,7 +26,13 @@ export function StopTreatmentSheet({ treatment, onClose }: StopTreatmentSheetPro
   }
 
   return (
-    <FormSheet title={labels.title(treatment.name)} form={form} saveLabel={labels.confirm} onSave={saveReason} onClose={onClose}>
+    <FormSheet
+      title={labels.title(treatment.name)}
+      form={form}
+      saveLabel={labels.confirm}
+      onSave={saveReason}
+      onClose={onClose}
+    >
       <AppText color="onSurfaceVariant">{labels.message}</AppText>
       <FormSuggestionField
         control={form.control}

@@ -30,7 +30,10 @@ export function TreatmentDoses({ detail, today, onShowMore }: TreatmentDosesProp
 
   return (
     <>
-      <SectionHeader title={labels.doses} caption={doseRecordCount > 0 ? String(doseRecordCount) : undefined} />
+      <SectionHeader
+        title={labels.doses}
+        caption={doseRecordCount > 0 ? String(doseRecordCount) : undefined}
+      />
       {doseRecordCount === 0 ? (
         <EmptyState isCompact icon={ListChecks} title={labels.noDosesTitle} />
       ) : (
@@ -40,7 +43,11 @@ export function TreatmentDoses({ detail, today, onShowMore }: TreatmentDosesProp
               key={record.id}
               title={formatRelativeDate(localization, getDoseDate(record), today)}
               subtitle={formatDoseStatus(localization, record)}
-              value={record.status === 'taken' ? formatDose(localization, record.amount, record.doseUnit) : undefined}
+              value={
+                record.status === 'taken'
+                  ? formatDose(localization, record.amount, record.doseUnit)
+                  : undefined
+              }
               onPress={() => setEditedRecord(record)}
             />
           ))}

@@ -24,7 +24,8 @@ export function TreatmentRow({ treatment, sources, today }: TreatmentRowProps): 
   const labels = text.medicines.list;
   const { id, schedule, startDate, expiresOn, isRescue } = treatment;
   const hasStarted = startDate <= today;
-  const nextDate = hasStarted && schedule.type === 'interval' && findNextOpenDoseDate(treatment, sources, today);
+  const nextDate =
+    hasStarted && schedule.type === 'interval' && findNextOpenDoseDate(treatment, sources, today);
 
   const title = formatTreatmentTitle(localization, treatment);
   const subtitle = [

@@ -28,7 +28,13 @@ import { RowGroup } from '../ui/RowGroup';
 import { getExpiryColor } from './getExpiryColor';
 import { TreatmentIcon } from './TreatmentIcon';
 
-export function TreatmentSummary({ treatment, today }: { treatment: Treatment; today: LocalDate }): ReactElement {
+export function TreatmentSummary({
+  treatment,
+  today,
+}: {
+  treatment: Treatment;
+  today: LocalDate;
+}): ReactElement {
   const localization = useLocalization();
   const sources = useUpcomingDoseSources().data;
   const { detail, history, list } = localization.text.medicines;
@@ -53,7 +59,11 @@ export function TreatmentSummary({ treatment, today }: { treatment: Treatment; t
         </View>
       </View>
       {!isActive && (
-        <ListRow leading={<Icon icon={CircleStop} color="onSurfaceVariant" />} title={history.stopped} subtitle={stopReason} />
+        <ListRow
+          leading={<Icon icon={CircleStop} color="onSurfaceVariant" />}
+          title={history.stopped}
+          subtitle={stopReason}
+        />
       )}
       <ListRow
         leading={<Icon icon={Repeat} color="onSurfaceVariant" />}

@@ -49,7 +49,11 @@ export function findNextDose(sources: DoseSources, currentTime: Date): Scheduled
 }
 
 /** Returns today while one of the treatment's doses is open, and otherwise its next day with a dose. */
-export function findNextOpenDoseDate(treatment: Treatment, sources: DoseSources, today: LocalDate): LocalDate | null {
+export function findNextOpenDoseDate(
+  treatment: Treatment,
+  sources: DoseSources,
+  today: LocalDate,
+): LocalDate | null {
   const isOpenToday = listScheduledDoses(sources, today).some(
     (dose) => dose.treatment.id === treatment.id && dose.record === null,
   );

@@ -96,7 +96,9 @@ export function createTreatmentFormSchema(context: MedicineFormContext): ObjectS
     intervalText: string()
       .defined()
       .when(['scheduleType', 'intervalUnit'], ([type, unit], schema) =>
-        type === 'interval' ? requireCount(schema, getMaxInterval(unit === 'weeks' ? 'weeks' : 'days')) : schema,
+        type === 'interval'
+          ? requireCount(schema, getMaxInterval(unit === 'weeks' ? 'weeks' : 'days'))
+          : schema,
       ),
     intervalUnit: string().defined().oneOf(INTERVAL_UNITS),
     anchorDate: localDateSchema.nullable(),
@@ -139,7 +141,11 @@ export function createBlankTreatment(id: string, today: LocalDate): Treatment {
 }
 
 /** Copies a stopped treatment to a new, open-ended one whose cycle begins today. */
-export function createRestartedTreatment(id: string, stoppedTreatment: Treatment, today: LocalDate): Treatment {
+export function createRestartedTreatment(
+  id: string,
+  stoppedTreatment: Treatment,
+  today: LocalDate,
+): Treatment {
   const { schedule } = stoppedTreatment;
   return {
     ...stoppedTreatment,
@@ -182,7 +188,8 @@ export function toTreatmentFormValues(
 /** `values` must have passed `createTreatmentFormSchema`. */
 export function toTreatment(id: string, values: TreatmentFormValues, decimalSeparator: string): Treatment {
   const schedule = toSchedule(values);
-  if (schedule === null) throw new Error(`intervalText must be a valid count, received ${values.intervalText}`);
+  if (schedule === null)
+    throw new Error(`intervalText must be a valid count, received ${values.intervalText}`);
   const endDate = toEndDate(values);
   return {
     id,

@@ -28,11 +28,26 @@ export function DoseLogScreen(): ReactElement {
       title={labels.logTitle}
       subHeader={
         <View style={styles.dayControls}>
-          <IconButton icon={ChevronLeft} label={labels.previousDay} onPress={() => setDate(shiftDate(date, -1))} />
+          <IconButton
+            icon={ChevronLeft}
+            label={labels.previousDay}
+            onPress={() => setDate(shiftDate(date, -1))}
+          />
           <View style={styles.dateField}>
-            <DateField label={text.common.date} isLabelHidden value={date} maximumDate={today} onChange={setDate} />
+            <DateField
+              label={text.common.date}
+              isLabelHidden
+              value={date}
+              maximumDate={today}
+              onChange={setDate}
+            />
           </View>
-          <IconButton icon={ChevronRight} label={labels.nextDay} isDisabled={date >= today} onPress={() => setDate(shiftDate(date, 1))} />
+          <IconButton
+            icon={ChevronRight}
+            label={labels.nextDay}
+            isDisabled={date >= today}
+            onPress={() => setDate(shiftDate(date, 1))}
+          />
         </View>
       }
     >

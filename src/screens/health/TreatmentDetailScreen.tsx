@@ -15,7 +15,12 @@ import { IconButton } from '../../components/ui/IconButton';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { StackScreen } from '../../components/ui/StackScreen';
-import { hasReminders, isTreatmentActive, isTreatmentCurrent, type Treatment } from '../../domain/treatments/treatment';
+import {
+  hasReminders,
+  isTreatmentActive,
+  isTreatmentCurrent,
+  type Treatment,
+} from '../../domain/treatments/treatment';
 import { useTreatmentDetail } from '../../hooks/medicines/useTreatments';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -24,7 +29,10 @@ import type { StackRouteProps } from '../../navigation/routes';
 const INITIAL_DOSE_COUNT = 5;
 const DOSE_PAGE_SIZE = 30;
 
-export function TreatmentDetailScreen({ route, navigation }: StackRouteProps<'TreatmentDetail'>): ReactElement {
+export function TreatmentDetailScreen({
+  route,
+  navigation,
+}: StackRouteProps<'TreatmentDetail'>): ReactElement {
   const { treatmentId } = route.params;
   const { common, medicines } = useLocalization().text;
   const today = useToday();
@@ -46,13 +54,18 @@ export function TreatmentDetailScreen({ route, navigation }: StackRouteProps<'Tr
   // Restarting beside an active successor would double its reminders.
   const canRestart = !chain.some((member) => isTreatmentActive(member, today));
   const showTreatment = ({ id }: Treatment): void => navigation.setParams({ treatmentId: id });
-  const openEditor = (isRestart: boolean): void => navigation.navigate('TreatmentEditor', { treatmentId, isRestart });
+  const openEditor = (isRestart: boolean): void =>
+    navigation.navigate('TreatmentEditor', { treatmentId, isRestart });
 
   return (
     <StackScreen
       title={title}
       actions={<IconButton icon={Pencil} label={common.edit} onPress={() => openEditor(false)} />}
-      footer={canRestart && <Button icon={RotateCcw} label={medicines.detail.restart} onPress={() => openEditor(true)} />}
+      footer={
+        canRestart && (
+          <Button icon={RotateCcw} label={medicines.detail.restart} onPress={() => openEditor(true)} />
+        )
+      }
     >
       {isTreatmentActive(treatment, today) && hasReminders(treatment) && <ReminderStatusNotice />}
       <TreatmentSummary treatment={treatment} today={today} />
@@ -69,7 +82,11 @@ export function TreatmentDetailScreen({ route, navigation }: StackRouteProps<'Tr
         <TreatmentChain chain={chain} selectedId={treatment.id} today={today} onSelect={showTreatment} />
       )}
       {(treatment.startDate <= today || doseRecordCount > 0) && (
-        <TreatmentDoses detail={detail} today={today} onShowMore={() => setMaxDoseCount(maxDoseCount + DOSE_PAGE_SIZE)} />
+        <TreatmentDoses
+          detail={detail}
+          today={today}
+          onShowMore={() => setMaxDoseCount(maxDoseCount + DOSE_PAGE_SIZE)}
+        />
       )}
       <DeleteTreatmentButton
         treatment={treatment}

@@ -11,16 +11,30 @@ import { useLocalization } from '../../hooks/useLocalization';
 import type { StackRouteProps } from '../../navigation/routes';
 import { createId } from '../../services/createId';
 
-export function TreatmentEditorScreen({ route, navigation }: StackRouteProps<'TreatmentEditor'>): ReactElement {
+export function TreatmentEditorScreen({
+  route,
+  navigation,
+}: StackRouteProps<'TreatmentEditor'>): ReactElement {
   const { treatmentId, isRestart = false } = route.params ?? {};
   const labels = useLocalization().text.medicines.editor;
   const today = useToday();
   const query = useTreatment(treatmentId);
   const [newId] = useState(createId);
 
-  function renderForm(title: string, treatment: Treatment, onSaved = () => navigation.goBack()): ReactElement {
+  function renderForm(
+    title: string,
+    treatment: Treatment,
+    onSaved = () => navigation.goBack(),
+  ): ReactElement {
     const canChangeDose = treatment.id === treatmentId && isTreatmentCurrent(treatment, today);
-    return <TreatmentForm title={title} initialTreatment={treatment} canChangeDose={canChangeDose} onSaved={onSaved} />;
+    return (
+      <TreatmentForm
+        title={title}
+        initialTreatment={treatment}
+        canChangeDose={canChangeDose}
+        onSaved={onSaved}
+      />
+    );
   }
 
   if (treatmentId === undefined) return renderForm(labels.newTitle, createBlankTreatment(newId, today));

@@ -14,7 +14,13 @@ export function IntervalFields(): ReactElement {
   return (
     <>
       <FieldRow>
-        <FormTextField control={control} name="intervalText" label={labels.interval} keyboardType="number-pad" returnKeyType="done" />
+        <FormTextField
+          control={control}
+          name="intervalText"
+          label={labels.interval}
+          keyboardType="number-pad"
+          returnKeyType="done"
+        />
         <FormChoiceField
           control={control}
           name="intervalUnit"

@@ -28,7 +28,13 @@ export function OptionalFields(): ReactElement {
         />
       </RowGroup>
       <FoldedSection icon={Hourglass} title={editor.more} summary={summary || text.common.optional}>
-        <FormDateField control={control} name="expiresOn" label={detail.expiryDate} hint={editor.expiryHint} isClearable />
+        <FormDateField
+          control={control}
+          name="expiresOn"
+          label={detail.expiryDate}
+          hint={editor.expiryHint}
+          isClearable
+        />
         <FormTextField control={control} name="notes" label={text.common.notes} multiline />
       </FoldedSection>
     </>

@@ -43,14 +43,31 @@ export function PeriodFields(): ReactElement {
         options={END_MODES.map((value) => ({ value, label: labels.endModes[value] }))}
       />
       {endMode === 'duration' && (
-        <FormTextField control={control} name="durationText" label={labels.dayCount} keyboardType="number-pad" returnKeyType="done" />
+        <FormTextField
+          control={control}
+          name="durationText"
+          label={labels.dayCount}
+          keyboardType="number-pad"
+          returnKeyType="done"
+        />
       )}
       {endMode === 'date' && (
-        <FormDateField control={control} name="endDate" label={labels.endDate} initialDate={startDate > today ? startDate : today} />
+        <FormDateField
+          control={control}
+          name="endDate"
+          label={labels.endDate}
+          initialDate={startDate > today ? startDate : today}
+        />
       )}
       {lastDoseText ? <Notice icon={CalendarCheck} message={lastDoseText} /> : null}
       {hasValidEnd && endDate <= today && (
-        <FormTextField control={control} name="stopReason" label={labels.stopReason} caption={common.optional} returnKeyType="done" />
+        <FormTextField
+          control={control}
+          name="stopReason"
+          label={labels.stopReason}
+          caption={common.optional}
+          returnKeyType="done"
+        />
       )}
     </>
   );

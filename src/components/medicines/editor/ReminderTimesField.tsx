@@ -16,7 +16,12 @@ import { joinLabels } from '../../ui/joinLabels';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 
-const TIME_PRESETS = [['08:00'], ['08:00', '20:00'], ['08:00', '14:00', '20:00'], ['08:00', '12:00', '18:00', '22:00']];
+const TIME_PRESETS = [
+  ['08:00'],
+  ['08:00', '20:00'],
+  ['08:00', '14:00', '20:00'],
+  ['08:00', '12:00', '18:00', '22:00'],
+];
 
 export function ReminderTimesField(): ReactElement {
   const { text, formatTime } = useLocalization();
@@ -35,7 +40,11 @@ export function ReminderTimesField(): ReactElement {
       {times.length === 0 && (
         <ChipGroup accessibilityLabel={labels.reminderTimes}>
           {TIME_PRESETS.map((preset) => (
-            <Chip key={preset.length} label={labels.timesPerDay(preset.length)} onPress={() => field.onChange(preset)} />
+            <Chip
+              key={preset.length}
+              label={labels.timesPerDay(preset.length)}
+              onPress={() => field.onChange(preset)}
+            />
           ))}
         </ChipGroup>
       )}

@@ -33,7 +33,12 @@ interface TreatmentFormProps {
   onSaved: () => void;
 }
 
-export function TreatmentForm({ title, initialTreatment, canChangeDose, onSaved }: TreatmentFormProps): ReactElement {
+export function TreatmentForm({
+  title,
+  initialTreatment,
+  canChangeDose,
+  onSaved,
+}: TreatmentFormProps): ReactElement {
   const { text, formatNumber } = useLocalization();
   const { showToast } = useToast();
   const { showError } = useErrorToast();
