@@ -7,6 +7,7 @@ import type { LocalDate } from '../domain/time/localDate';
 import { getExpiryStatus } from '../domain/treatments/expiry';
 import type { Treatment } from '../domain/treatments/treatment';
 import type { Localization } from './createLocalization';
+import { formatProfileValues } from './formatProfile';
 import { formatSchedule, formatTreatmentTitle } from './formatTreatment';
 
 /** In order of urgency. */
@@ -67,16 +68,14 @@ function formatDiagnosis(
   return { diagnosis: text.profile.diagnoses[diagnosis], diagnosisDetails };
 }
 
-function formatIdentityDetails(
-  { text, formatDate, formatNumber }: Localization,
-  profile: ProfileFields,
-): string {
-  const { birthDate, sex, bloodGroup, weightKg } = profile;
+function formatIdentityDetails(localization: Localization, profile: ProfileFields): string {
+  const { text } = localization;
+  const { birthDate, sex, bloodGroup, weightKg } = formatProfileValues(localization, profile);
   return joinCardParts(
-    birthDate && text.emergency.born(formatDate(birthDate)),
-    sex && text.profile.sexes[sex],
-    bloodGroup && `${text.profile.fields.bloodGroup} ${bloodGroup}`,
-    weightKg !== null && `${formatNumber(weightKg)}\u00a0${text.profile.weightUnit}`,
+    birthDate && text.emergency.born(birthDate),
+    sex,
+    bloodGroup && `${text.profile.fields.bloodGroup}\u00a0${bloodGroup}`,
+    weightKg,
   );
 }
 

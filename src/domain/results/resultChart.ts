@@ -6,13 +6,18 @@ const TARGET_INTERVAL_COUNT = 3;
 /** Over a longer range, the date labels name the month and year. */
 const MAX_DAYS_WITH_DAY_LABELS = 120;
 
+interface DateTick {
+  date: LocalDate;
+  x: number;
+  anchor: 'start' | 'middle' | 'end';
+}
+
 /** Positions are fractions of the plot area: `x` from its left edge, `y` from its top edge. */
 export interface ResultChart {
   /** Oldest first. */
   points: { id: string; x: number; y: number; isReaction: boolean }[];
   valueTicks: { value: number; y: number }[];
-  /** The first, middle and last day, without repeats. */
-  tickDates: LocalDate[];
+  dateTicks: DateTick[];
   dateStyle: 'dayMonth' | 'shortMonthYear';
 }
 
@@ -41,6 +46,20 @@ function getSampleTimeMs({ takenOn, takenTime }: NumericResult): number {
   return toInstant(takenOn, takenTime ?? undefined).getTime();
 }
 
+function listEdgeAndMiddleTicks(firstDate: LocalDate, dayCount: number): DateTick[] {
+  const middleTick: DateTick = {
+    date: shiftDate(firstDate, Math.floor(dayCount / 2)),
+    x: 0.5,
+    anchor: 'middle',
+  };
+  if (dayCount === 0) return [middleTick];
+  return [
+    { date: firstDate, x: 0, anchor: 'start' },
+    ...(dayCount > 1 ? [middleTick] : []),
+    { date: shiftDate(firstDate, dayCount), x: 1, anchor: 'end' },
+  ];
+}
+
 /** Returns null without results. */
 export function calculateResultChart(results: readonly NumericResult[]): ResultChart | null {
   const sortedResults = [...results].sort(
@@ -53,7 +72,6 @@ export function calculateResultChart(results: readonly NumericResult[]): ResultC
   const tickValues = listValueTicks(results.map(({ value }) => value));
   const toY = (value: number): number => toFraction(value, Math.max(...tickValues), Math.min(...tickValues));
   const dayCount = countDaysBetween(firstResult.takenOn, lastResult.takenOn);
-  const middleDate = shiftDate(firstResult.takenOn, Math.floor(dayCount / 2));
 
   return {
     points: sortedResults.map((result) => ({
@@ -63,7 +81,7 @@ export function calculateResultChart(results: readonly NumericResult[]): ResultC
       isReaction: result.sampleContext === 'reaction',
     })),
     valueTicks: tickValues.map((value) => ({ value, y: toY(value) })),
-    tickDates: [...new Set([firstResult.takenOn, middleDate, lastResult.takenOn])],
+    dateTicks: listEdgeAndMiddleTicks(firstResult.takenOn, dayCount),
     dateStyle: dayCount > MAX_DAYS_WITH_DAY_LABELS ? 'shortMonthYear' : 'dayMonth',
   };
 }

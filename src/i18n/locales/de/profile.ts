@@ -56,7 +56,7 @@ export const profile: Dictionary['profile'] = {
   contacts: {
     add: 'Kontakt hinzufügen',
     unnamed: 'Notfallkontakt',
-    title: (position) => `Kontakt ${position}`,
+    remove: (position) => `Kontakt ${position} entfernen`,
     name: (position) => `Name von Kontakt ${position}`,
     phone: (position) => `Telefon von Kontakt ${position}`,
   },

@@ -11,6 +11,7 @@ export const results: Dictionary['results'] = {
   editTitle: 'Befund bearbeiten',
   emptyTitle: 'Noch keine Befunde',
   emptyMessage: 'Sammeln Sie hier Tryptase, Blutbild und andere Befunde, und sehen Sie ihren Verlauf.',
+  missing: 'Diesen Befund gibt es nicht mehr',
   allResults: 'Alle Befunde',
   orders: { date: 'Nach Datum', name: 'Nach Name' },
   switchOrder: {
@@ -46,6 +47,7 @@ export const results: Dictionary['results'] = {
     valueRequired: 'Geben Sie einen Wert ein: eine Zahl oder Text wie „positiv“.',
   },
   chart: {
+    title: 'Verlauf',
     chooseTest: 'Untersuchung im Diagramm',
     otherSamples: 'Andere Proben',
     allValues: 'Alle Werte',

@@ -53,7 +53,7 @@ export const profile = {
   contacts: {
     add: 'Add a contact',
     unnamed: 'Emergency contact',
-    title: (position: number): string => `Contact ${position}`,
+    remove: (position: number): string => `Remove contact ${position}`,
     name: (position: number): string => `Name of contact ${position}`,
     phone: (position: number): string => `Phone of contact ${position}`,
   },

@@ -9,6 +9,7 @@ export const results = {
   editTitle: 'Edit result',
   emptyTitle: 'No results yet',
   emptyMessage: 'Keep tryptase, blood counts and other test results here, and see them over time.',
+  missing: 'This result no longer exists',
   allResults: 'All results',
   orders: { date: 'By date', name: 'By name' },
   switchOrder: { date: 'By date. Sort by name instead', name: 'By name. Sort by date instead' },
@@ -41,6 +42,7 @@ export const results = {
     valueRequired: 'Enter a value: a number, or text such as “positive”.',
   },
   chart: {
+    title: 'Over time',
     chooseTest: 'Test shown in the chart',
     otherSamples: 'Other samples',
     allValues: 'All values',

@@ -56,7 +56,7 @@ export const profile: Dictionary['profile'] = {
   contacts: {
     add: 'Ajouter un contact',
     unnamed: 'Contact d’urgence',
-    title: (position) => `Contact ${position}`,
+    remove: (position) => `Retirer le contact ${position}`,
     name: (position) => `Nom du contact ${position}`,
     phone: (position) => `Téléphone du contact ${position}`,
   },

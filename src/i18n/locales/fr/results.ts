@@ -12,6 +12,7 @@ export const results: Dictionary['results'] = {
   emptyTitle: 'Pas encore de résultat',
   emptyMessage:
     'Gardez ici votre tryptase, vos bilans sanguins et vos autres résultats, et suivez-les dans le temps.',
+  missing: 'Ce résultat n’existe plus',
   allResults: 'Tous les résultats',
   orders: { date: 'Par date', name: 'Par nom' },
   switchOrder: { date: 'Par date. Trier plutôt par nom', name: 'Par nom. Trier plutôt par date' },
@@ -44,6 +45,7 @@ export const results: Dictionary['results'] = {
     valueRequired: 'Saisissez une valeur\u00a0: un nombre, ou un texte comme «\u00a0positif\u00a0».',
   },
   chart: {
+    title: 'Évolution',
     chooseTest: 'Analyse affichée dans la courbe',
     otherSamples: 'Autres prélèvements',
     allValues: 'Toutes les valeurs',
