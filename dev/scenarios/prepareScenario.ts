@@ -14,7 +14,7 @@ function getSettingChanges({ theme, language, isLocked }: PreviewOptions): Parti
   return {
     ...(theme && { theme }),
     ...(language && { language }),
-    ...(isLocked && { isAppLockEnabled: true }),
+    ...(isLocked && { isAppLockEnabled: true, shouldShowEmergencyCardWhenLocked: true }),
   };
 }
 

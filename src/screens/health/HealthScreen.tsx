@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { HistorySection } from '../../components/medicines/HistorySection';
 import { MedicinesSection } from '../../components/medicines/MedicinesSection';
+import { ProfileSection } from '../../components/profile/ProfileSection';
+import { ResultsSection } from '../../components/results/ResultsSection';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { TabScreen } from '../../components/ui/TabScreen';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -25,8 +27,10 @@ export function HealthScreen({ route, navigation }: TabRouteProps<'Health'>): Re
         />
       }
     >
+      {section === 'profile' && <ProfileSection />}
       {section === 'medicines' && <MedicinesSection />}
       {section === 'history' && <HistorySection />}
+      {section === 'results' && <ResultsSection />}
     </TabScreen>
   );
 }
