@@ -76,8 +76,6 @@ export function AppointmentForm({
     <FormScreen
       title={appointment ? appointments.edit : appointments.newTitle}
       isSaving={formState.isSubmitting || saveMutation.isSuccess}
-      // The date field takes no focus, so its error can be scrolled out of view.
-      error={formState.errors.date && appointments.checkDate}
       onSave={() => void handleSubmit(saveValues)().catch(showError)}
     >
       <TileRow minTileWidth={150}>

@@ -27,7 +27,7 @@ export function DoctorContactCard({ doctor, onEdit }: DoctorContactCardProps): R
           leading={<IconTile icon={Phone} />}
           title={formatPhone(phone)}
           subtitle={doctors.phone}
-          accessibilityLabel={joinLabels(contact.call(name), formatPhone(phone))}
+          accessibilityLabel={joinLabels(contact.call(name), formatPhone(phone), doctors.phone)}
           onPress={() => dialPhone(phone)}
         />
       ) : null}
@@ -36,7 +36,7 @@ export function DoctorContactCard({ doctor, onEdit }: DoctorContactCardProps): R
           leading={<IconTile icon={Mail} />}
           title={email}
           subtitle={doctors.email}
-          accessibilityLabel={joinLabels(contact.write(name), email)}
+          accessibilityLabel={joinLabels(contact.write(name), email, doctors.email)}
           onPress={() => composeEmail(email)}
         />
       ) : null}

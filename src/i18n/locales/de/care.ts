@@ -70,7 +70,6 @@ export const care: Dictionary['care'] = {
     reasonPlaceholder: 'Kontrolle, Blutabnahme …',
     place: 'Ort',
     dateRequired: 'Wählen Sie ein Datum.',
-    checkDate: 'Prüfen Sie vor dem Speichern das Datum.',
     doneInFuture: 'Ein erledigter Termin kann nicht in der Zukunft liegen. Öffnen Sie ihn zuerst wieder.',
     makeReport: 'Bericht zum Termin erstellen',
     markDone: 'Als erledigt markieren',

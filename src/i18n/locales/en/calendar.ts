@@ -1,1 +1,18 @@
-export const calendar = {};
+export const calendar = {
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  chooseMonth: 'Choose a month',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  legend: { observation: 'Observation', appointment: 'Appointment', photos: 'Photos' },
+  observationCount: (count: number): string => (count === 1 ? '1 observation' : `${count} observations`),
+  appointmentCount: (count: number): string => (count === 1 ? '1 appointment' : `${count} appointments`),
+  highestSeverity: (severity: number): string => `highest severity ${severity}`,
+  hasPhotos: 'with photos',
+  marksFailed: 'The marks for this month couldn’t be loaded. Your records are safe.',
+  selectPrompt: 'Choose a marked day to see its details',
+  nothingRecorded: 'Nothing recorded on this day',
+  nothingPlanned: 'Nothing planned on this day',
+  addObservation: 'Add observation',
+  addToDay: 'Add to this day',
+};

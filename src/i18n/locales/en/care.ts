@@ -68,7 +68,6 @@ export const care = {
     reasonPlaceholder: 'Follow-up, blood test…',
     place: 'Place',
     dateRequired: 'Choose a date.',
-    checkDate: 'Check the date before saving.',
     doneInFuture: 'A visit that is marked done can’t be in the future. Reopen it first.',
     makeReport: 'Make a report for this visit',
     markDone: 'Mark done',

@@ -70,7 +70,6 @@ export const care: Dictionary['care'] = {
     reasonPlaceholder: 'Suivi, prise de sang…',
     place: 'Lieu',
     dateRequired: 'Choisissez une date.',
-    checkDate: 'Vérifiez la date avant d’enregistrer.',
     doneInFuture: 'Un rendez-vous effectué ne peut pas être dans le futur. Rouvrez-le d’abord.',
     makeReport: 'Créer un rapport pour cette visite',
     markDone: 'Marquer comme effectué',
