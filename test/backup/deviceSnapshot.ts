@@ -5,7 +5,9 @@ import { attachmentTable } from '../../src/data/repositories/attachmentRepositor
 import { profileTable } from '../../src/data/repositories/profileRepository';
 import { readSettings } from '../../src/data/repositories/settingsRepository';
 import { COLLECTION_NAMES, mapCollections } from '../../src/domain/backup/backupFormat';
-import type { TestServices } from '../createTestDevice';
+import { getThumbnailPath } from '../../src/services/files/filePaths';
+import { removeLeftoverFiles } from '../../src/services/files/pendingFiles';
+import { openTestServices, type TestDevice, type TestServices } from '../createTestDevice';
 
 /** Returns every record. A hash of each attachment's bytes replaces its path, which is local to the device. */
 export function readSnapshot({ database, fileStore }: TestServices) {
@@ -37,6 +39,13 @@ export function readSnapshot({ database, fileStore }: TestServices) {
 /** Returns the stored files that no attachment record owns. */
 export async function listOrphanPaths({ database, fileStore }: TestServices): Promise<string[]> {
   const attachments = await database.runRead((sql) => attachmentTable.selectRecords(sql));
-  const ownedPaths = new Set(attachments.map(({ fileUri }) => fileUri));
+  const ownedPaths = new Set(attachments.flatMap(({ fileUri }) => [fileUri, getThumbnailPath(fileUri)]));
   return fileStore.listPaths().filter((path) => !ownedPaths.has(path));
+}
+
+/** Does what a launch does before the first screen, and waits for its clean-up. */
+export async function relaunchServices(device: TestDevice): Promise<TestServices> {
+  const services = await openTestServices(device);
+  await removeLeftoverFiles(services);
+  return services;
 }

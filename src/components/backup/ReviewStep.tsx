@@ -7,6 +7,7 @@ import { useImportCommit } from '../../hooks/backup/useImport';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatImportProblem } from '../../i18n/formatBackupProblem';
 import type { StagedImport } from '../../services/backup/stageImport';
+import { ReminderStatusNotice } from '../reminders/ReminderStatusNotice';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { StackScreen } from '../ui/StackScreen';
@@ -50,7 +51,9 @@ export function ReviewStep({ stagedImport, onChooseAnother, onDone }: ReviewStep
         message={labels.restoredMessage}
         actionLabel={labels.openJournal}
         onAction={onDone}
-      />
+      >
+        <ReminderStatusNotice />
+      </SuccessStep>
     );
   }
   if (commit.error) {

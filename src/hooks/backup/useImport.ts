@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import type { PickedFile } from '../../platform/FilePicker';
 import { commitImport } from '../../services/backup/commitImport';
 import { discardImport, stageImport, type StagedImport } from '../../services/backup/stageImport';
+import { useRearmReminders } from '../reminders/useReminders';
 import { useServices } from '../useServices';
 import { useReloadSettings } from '../useSettings';
 import { useCancellableTask, type CancellableTask } from './useCancellableTask';
@@ -35,10 +36,12 @@ export function useImportStaging(): ImportStaging {
 /** Its output is true once the records are replaced. */
 export function useImportCommit(): CancellableTask<true, StagedImport> {
   const reloadSettings = useReloadSettings();
+  const rearmReminders = useRearmReminders();
   return useCancellableTask(async (services, options, stagedImport: StagedImport) => {
     await commitImport(services, stagedImport, options);
     // The records are replaced by now, so a later failure must not be reported as a failed import.
-    await Promise.allSettled([reloadSettings()]);
+    await reloadSettings().catch(() => undefined);
+    rearmReminders();
     return true as const;
   });
 }
