@@ -1,5 +1,6 @@
 import { splitDuration } from '../domain/observations/duration';
 import type { ObservationContent } from '../domain/observations/observationForm';
+import { getSeverityBand } from '../domain/observations/severity';
 import type { Localization } from './createLocalization';
 
 /** Returns a text such as "1 h 30 min". */
@@ -24,5 +25,5 @@ export function formatObservationTitle({ text }: Localization, observation: Obse
   if (symptoms.length > 0) return symptoms.join(', ');
   if (notes.trim() !== '') return formatNotesPreview(notes);
   if (mood !== null) return text.journal.moodValue(text.common.moodLabel(mood));
-  return severity === null ? text.journal.observation : text.common.severityValue(severity);
+  return severity === null ? text.journal.observation : text.common.severityBands[getSeverityBand(severity)];
 }

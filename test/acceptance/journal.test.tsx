@@ -17,7 +17,7 @@ describe('saving an observation', () => {
     await pressControl('Save');
 
     expect(
-      await screen.findByRole('button', { name: /^flushing, .*Severity 6, 1 photo$/ }),
+      await screen.findByRole('button', { name: /^Severity 6, flushing, .*1 photo$/ }),
     ).toBeOnTheScreen();
   });
 });
@@ -58,6 +58,6 @@ describe('a frequent symptom', () => {
     await pressControl('Severity 4', 'radio');
     await pressControl('Save');
 
-    expect(await screen.findByRole('button', { name: /^hives, .*Severity 4$/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Severity 4, hives, / })).toBeOnTheScreen();
   });
 });

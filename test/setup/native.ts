@@ -1,3 +1,5 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act } from 'react';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings');
@@ -8,3 +10,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// A query can finish between two awaited steps of a test, where React expects updates inside act().
+notifyManager.setNotifyFunction((notifyObserver) => {
+  if (Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT')) act(() => void notifyObserver());
+  else notifyObserver();
+});

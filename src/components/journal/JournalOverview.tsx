@@ -9,6 +9,7 @@ import { formatObservationTitle } from '../../i18n/formatObservation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SPACING } from '../../theme/metrics';
 import { NextVisitTile } from '../care/NextVisitTile';
+import { RecentDaysCard } from '../trends/RecentDaysCard';
 import { Notice } from '../ui/Notice';
 
 function DraftNotice(): ReactElement | null {
@@ -36,6 +37,7 @@ export function JournalOverview(): ReactElement {
   return (
     <View style={styles.overview}>
       <DraftNotice />
+      <RecentDaysCard />
       <View style={[styles.tiles, !hasLargeText && styles.tileRow]}>
         <NextVisitTile />
       </View>

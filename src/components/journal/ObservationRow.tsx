@@ -37,19 +37,26 @@ export function ObservationRow({
   const context =
     joinLabels(...seriousEvents.map((event) => journal.seriousEvents[event]), ...triggers) ||
     (symptoms.length > 0 && formatNotesPreview(notes));
+  const moodText = mood !== null && journal.moodValue(common.moodLabel(mood));
   const hasPhotos = attachmentIds.length > 0;
-  const details = [
+  // Voice control needs the visible text first, in its visible order.
+  const accessibilityLabel = joinLabels(
     severity !== null && common.severityValue(severity),
-    mood !== null && journal.moodValue(common.moodLabel(mood)),
+    title,
+    hasDate && date,
+    time,
+    context,
+    !hasDate && date,
+    moodText !== title && moodText,
     hasPhotos && journal.photoCount(attachmentIds.length),
-  ].filter((detail) => detail !== title);
+  );
 
   return (
     <ListRow
       title={title}
       subtitle={[hasDate && date, time, context].filter(Boolean).join(' · ')}
       numberOfLines={hasLargeText ? 3 : 1}
-      accessibilityLabel={joinLabels(title, date, time, ...details, context)}
+      accessibilityLabel={accessibilityLabel}
       isSelected={isSelected}
       hasChevron={false}
       onPress={onPress}

@@ -49,7 +49,8 @@ export function SearchFilters({ filter, onChange }: SearchFiltersProps): ReactEl
         />
       ))}
       <Chip
-        label={text.journal.search.withPhotos}
+        label={text.journal.photos}
+        accessibilityLabel={text.journal.search.withPhotos}
         icon={Paperclip}
         isSelected={isPhotoRequired}
         onPress={() => onChange({ isPhotoRequired: !isPhotoRequired })}

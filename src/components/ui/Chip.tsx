@@ -82,6 +82,6 @@ function createStyles(theme: Theme) {
     },
     tag: { minHeight: 0, paddingHorizontal: 12, backgroundColor: theme.colors.surfaceVariant },
     filled: getSelectedStyle(theme),
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, minWidth: 0 },
   });
 }
