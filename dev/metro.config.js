@@ -4,6 +4,10 @@ const tsx = require('tsx/cjs/api');
 require('./scripts/polyfillNode20');
 
 const { addPrintEndpoint } = tsx.require('./scripts/printEndpoint.ts', module.filename);
+const { buildPage } = tsx.require('../pdf-viewer/buildPage.ts', module.filename);
+
+// Metro does not see the sources of the PDF viewer page, so each start builds it again.
+buildPage();
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [__dirname, path.dirname(__dirname)];

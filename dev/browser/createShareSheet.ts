@@ -8,5 +8,9 @@ export function createShareSheet(blobStore: BlobStore): ShareSheet {
       downloadFile(blobStore, path);
       return Promise.resolve('closed');
     },
+    previewFile({ path }) {
+      downloadFile(blobStore, path);
+      return Promise.resolve('opened');
+    },
   };
 }

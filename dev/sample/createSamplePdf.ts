@@ -1,3 +1,5 @@
+import { assemblePdf } from './assemblePdf';
+
 const PAGE_LINES = [
   ['Sample University Hospital', 'Patient: Alex Sample', 'Bone density of the lumbar spine: T-score -1.8.'],
   ['Conclusion', 'Osteopenia. Repeat the scan in 2 years.', 'This is a fictional document.'],
@@ -23,13 +25,5 @@ export function createSamplePdf(): string {
     '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>',
     ...PAGE_LINES.flatMap(createPageObjects),
   ];
-
-  let body = '%PDF-1.4\n';
-  let crossReferences = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
-  for (const [index, object] of objects.entries()) {
-    crossReferences += `${String(body.length).padStart(10, '0')} 00000 n \n`;
-    body += `${index + 1} 0 obj\n${object}\nendobj\n`;
-  }
-  const trailer = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R >>\nstartxref\n${body.length}\n%%EOF\n`;
-  return body + crossReferences + trailer;
+  return assemblePdf(objects);
 }

@@ -50,7 +50,10 @@ const OVERRIDES_BY_FAILURE: Partial<Record<FailureName, ServiceOverrides>> = {
     },
     linkOpener: { openExternalUrl: () => Promise.resolve(false), openWebPage: () => Promise.resolve(false) },
     photoSource: { takePhoto: () => Promise.resolve({ status: 'unavailable' }) },
-    shareSheet: { shareFile: () => Promise.resolve('unavailable') },
+    shareSheet: {
+      shareFile: () => Promise.resolve('unavailable'),
+      previewFile: () => Promise.resolve('unavailable'),
+    },
   },
 };
 

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -24,7 +24,21 @@ export interface DateTimePicker {
   Component: ComponentType<DateTimePickerProps>;
 }
 
+export interface PdfViewerFrameHandle {
+  postMessage(message: string): void;
+}
+
+/** Hosts the page built from pdf-viewer/ and fills its parent. pdfViewerProtocol.ts defines the messages. */
+export interface PdfViewerFrameProps {
+  ref: Ref<PdfViewerFrameHandle>;
+  accessibilityLabel: string;
+  onMessage: (message: string) => void;
+  /** Called when the page fails to load or its process ends. Must keep its identity between renders. */
+  onCrash: () => void;
+}
+
 /** The components that exist only on a phone. */
 export interface DeviceComponents {
   dateTimePicker: DateTimePicker;
+  PdfViewerFrame: ComponentType<PdfViewerFrameProps>;
 }

@@ -19,6 +19,8 @@ jest.mock('expo-secure-store', () => ({
   getItemAsync: () => Promise.resolve(null),
   setItemAsync: jest.fn(),
 }));
+jest.mock('react-native-webview', () => ({}));
+jest.mock('../../assets/generated/pdf-viewer.html', () => 1, { virtual: true });
 jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -1,3 +1,4 @@
+import { PdfPreviewScreen } from '../../screens/care/PdfPreviewScreen';
 import type { ScreenMap } from '../routes';
 
 export type DocumentRoutes = {
@@ -6,4 +7,6 @@ export type DocumentRoutes = {
   PdfPreview: { path: string; title: string };
 };
 
-export const documentScreens: ScreenMap<keyof DocumentRoutes> = {};
+export const documentScreens: ScreenMap<keyof DocumentRoutes> = {
+  PdfPreview: PdfPreviewScreen,
+};

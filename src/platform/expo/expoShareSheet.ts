@@ -12,4 +12,13 @@ export const expoShareSheet: ShareSheet = {
     await shareAsync(getPrivateFile(path).uri, { mimeType, dialogTitle: title });
     return 'closed';
   },
+
+  async previewFile({ path, mimeType, title }) {
+    const file = getPrivateFile(path);
+    if (!(await file.canPreview({ mimeType }))) {
+      return 'unavailable';
+    }
+    await file.preview({ mimeType, title });
+    return 'opened';
+  },
 };

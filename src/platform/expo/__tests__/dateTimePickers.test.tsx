@@ -7,6 +7,7 @@ import { DialogDateTimePicker } from '../DialogDateTimePicker';
 import { expoComponents } from '../expoComponents';
 import { InlineDateTimePicker } from '../InlineDateTimePicker';
 
+jest.mock('../PdfViewerWebView', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'NativeDateTimePicker',

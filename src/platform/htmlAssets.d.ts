@@ -1,0 +1,5 @@
+declare module '*.html' {
+  /** A Metro asset, for `Asset.fromModule`. */
+  const assetModule: number;
+  export default assetModule;
+}
