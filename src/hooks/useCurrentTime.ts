@@ -37,3 +37,8 @@ export function useTimeZone(): string {
   const { clock } = useDevice();
   return useClockValue(() => clock.getTimeZone());
 }
+
+/** Returns the device's UTC offset, and re-renders when it changes. A query that maps instants to days needs it in its key. */
+export function useTimeZoneOffset(): number {
+  return useClockValue((currentTime) => currentTime.getTimezoneOffset());
+}

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useConfirm } from './useConfirm';
-import { useLocalization } from './useLocalization';
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 interface DiscardGuard {
   /** Leaves without asking, after a save or a delete. `navigate` defaults to going back. */
@@ -11,18 +10,11 @@ interface DiscardGuard {
 /** Asks before a screen with unsaved changes is left, and calls `onDiscard` if the user agrees. */
 export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): DiscardGuard {
   const navigation = useNavigation();
-  const requestConfirmation = useConfirm();
-  const { discard } = useLocalization().text.common;
+  const confirmDiscard = useConfirmDiscard();
   const isLeaveAllowedRef = useRef(false);
 
   async function confirmAndDispatch(action: NavigationAction): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: discard.title,
-      message: discard.message,
-      confirmLabel: discard.confirm,
-      cancelLabel: discard.cancel,
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDiscard();
     if (!isConfirmed) return;
     onDiscard?.();
     navigation.dispatch(action);

@@ -18,9 +18,10 @@ async function createAppointmentWithTwoItems(): Promise<void> {
   await addPreparationItem(1, 'Bring the bone scan report');
   await addPreparationItem(2, 'Ask about night-time flushing');
   await pressControl('Save');
+  await screen.findByText(/^No earlier visit/);
 }
 
-describe('acceptance check 7: appointment preparation', () => {
+describe('appointment preparation', () => {
   it('shows 1 of 2 done after one item is ticked', async () => {
     await createAppointmentWithTwoItems();
 

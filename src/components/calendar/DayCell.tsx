@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DayMarks } from '../../domain/calendar/dayMarks';
-import type { LocalDate } from '../../domain/time/localDate';
+import { getDayOfMonth, type LocalDate } from '../../domain/time/localDate';
 import { useLocalization } from '../../hooks/useLocalization';
 import { MIN_ROW_HEIGHT, RADIUS } from '../../theme/metrics';
 import { getSeverityColorTokens } from '../../theme/severityColors';
@@ -52,7 +52,7 @@ export function DayCell({ date, marks, isToday, isSelected, onPress }: DayCellPr
           maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
           isTabular
         >
-          {Number(date.slice(8))}
+          {getDayOfMonth(date)}
         </AppText>
       </View>
       <View style={styles.markers}>

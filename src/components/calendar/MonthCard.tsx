@@ -103,7 +103,7 @@ export function MonthCard({ selectedDate, today, onSelect }: MonthCardProps): Re
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0, paddingTop: SPACING.xs, paddingHorizontal: 2 },
+  card: { gap: 0, padding: 0, paddingTop: SPACING.xs, paddingHorizontal: SPACING.xs },
   wideCard: { marginHorizontal: -SPACING.md, paddingHorizontal: 0 },
   titleButton: {
     flexShrink: 1,

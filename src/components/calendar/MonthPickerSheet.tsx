@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { listMonthsOfYear } from '../../domain/calendar/calendarMonth';
 import type { LocalDate } from '../../domain/time/localDate';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLocalization } from '../../hooks/useLocalization';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
@@ -19,6 +20,7 @@ interface MonthPickerSheetProps {
 /** Opens when mounted, on the year of `monthStart`. */
 export function MonthPickerSheet({ monthStart, onSelect, onClose }: MonthPickerSheetProps): ReactElement {
   const { text, formatDate } = useLocalization();
+  const hasLargeText = useHasLargeText();
   const [year, setYear] = useState(Number(monthStart.slice(0, 4)));
   const { chooseMonth, previousYear, nextYear } = text.calendar;
   useAnnouncement(String(year));
@@ -32,7 +34,7 @@ export function MonthPickerSheet({ monthStart, onSelect, onClose }: MonthPickerS
       </StepperRow>
       <View role="radiogroup" aria-label={chooseMonth} style={styles.months}>
         {listMonthsOfYear(year).map((month) => (
-          <View key={month} style={styles.month}>
+          <View key={month} style={[styles.month, hasLargeText && styles.wideMonth]}>
             <Chip
               role="radio"
               label={formatDate(month, 'shortMonth')}
@@ -52,5 +54,6 @@ export function MonthPickerSheet({ monthStart, onSelect, onClose }: MonthPickerS
 
 const styles = StyleSheet.create({
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  month: { flexGrow: 1, minWidth: '30%' },
+  month: { flexGrow: 1, flexBasis: '30%' },
+  wideMonth: { flexBasis: '45%' },
 });

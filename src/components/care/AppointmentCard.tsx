@@ -9,16 +9,16 @@ import {
   getLocalStart,
   isReminderTimePast,
 } from '../../domain/appointments/appointmentTime';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { countDaysBetween, toLocalDate } from '../../domain/time/localDate';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
-import { formatRelativeDate } from '../../i18n/formatRelativeDate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Icon } from '../ui/Icon';
 import { joinLabels } from '../ui/joinLabels';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
-import { getDoctorName, isSameYear, joinDetails } from './appointmentText';
+import { formatAppointmentStart, getDoctorName } from './appointmentText';
 import { DateTile } from './DateTile';
 import { DoctorRow } from './DoctorRow';
 
@@ -35,12 +35,6 @@ export function AppointmentCard({ appointment }: { appointment: AppointmentWithD
   const dayOffset = countDaysBetween(today, date);
 
   const title = appointment.title || appointments.title;
-  const dayText = formatRelativeDate(
-    localization,
-    date,
-    today,
-    isSameYear(date, today) ? 'weekday' : 'medium',
-  );
   const countdownText = dayOffset > 1 && text.common.inDays(dayOffset);
   const statusText = status === 'upcoming' ? countdownText : appointments.phases[status];
   const doctorName = getDoctorName(text, appointment);
@@ -52,7 +46,10 @@ export function AppointmentCard({ appointment }: { appointment: AppointmentWithD
       <ListRow
         leading={<DateTile date={date} isMuted={status !== 'upcoming'} />}
         title={title}
-        subtitle={joinDetails(`${dayText} ${formatTime(time)}`, statusText)}
+        subtitle={joinDetails(
+          formatAppointmentStart(localization, appointment, today, 'weekday'),
+          statusText,
+        )}
         accessibilityLabel={joinLabels(title, formatDate(date, 'full'), formatTime(time), statusText)}
       />
       {doctor && (

@@ -3,11 +3,12 @@ import Check from 'lucide-react-native/icons/check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
-import { getAppointmentPhase } from '../../domain/appointments/appointmentTime';
+import { getAppointmentPhase, hasPendingReminder } from '../../domain/appointments/appointmentTime';
 import { useAppointment } from '../../hooks/care/useAppointments';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ReminderStatusNotice } from '../reminders/ReminderStatusNotice';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
@@ -69,10 +70,13 @@ export function AppointmentDetail({ appointmentId, onDeleted }: AppointmentDetai
     >
       {phase === 'cancelled' && <Notice icon={CalendarX} message={appointments.cancelledMessage} />}
       <AppointmentCard appointment={appointment} />
+      {hasPendingReminder(appointment, currentTime) && <ReminderStatusNotice />}
       {(phase === 'done' || appointment.visitNotes !== '') && (
         <VisitNotes notes={appointment.visitNotes} onEdit={() => setOpenSheet('editNotes')} />
       )}
-      <PreparationChecklist appointment={appointment} canCarry={phase !== 'upcoming'} />
+      {(appointment.status === 'upcoming' || appointment.prepItems.length > 0) && (
+        <PreparationChecklist appointment={appointment} canCarry={phase !== 'upcoming'} />
+      )}
       <SymptomsSinceLastVisit appointment={appointment} />
       {phase === 'started' && <Button variant="secondary" isCompact {...reportAction} />}
       <AppointmentActions appointment={appointment} onDeleted={onDeleted} />

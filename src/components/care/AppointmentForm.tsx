@@ -7,9 +7,12 @@ import {
   toAppointmentFields,
   type AppointmentFormValues,
 } from '../../domain/appointments/appointmentForm';
+import { hasPendingReminder } from '../../domain/appointments/appointmentTime';
+import { toLocalDate } from '../../domain/time/localDate';
 import { useSaveAppointment } from '../../hooks/care/useAppointments';
 import { useDoctors } from '../../hooks/care/useDoctors';
-import { useToday } from '../../hooks/useCurrentTime';
+import { useRequestReminderPermission } from '../../hooks/reminders/useReminders';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -43,12 +46,13 @@ export function AppointmentForm({
 }: AppointmentFormProps): ReactElement {
   const { common, care } = useLocalization().text;
   const { appointments } = care;
-  const today = useToday();
+  const currentTime = useCurrentTime();
+  const requestReminderPermission = useRequestReminderPermission();
   const { showToast } = useToast();
   const { showError } = useErrorToast();
   const doctorsQuery = useDoctors();
   const saveMutation = useSaveAppointment();
-  const maximumDate = appointment?.status === 'done' ? today : undefined;
+  const maximumDate = appointment?.status === 'done' ? toLocalDate(currentTime) : undefined;
   const { control, handleSubmit, setValue, formState } = useForm<AppointmentFormValues>({
     defaultValues: initialValues,
     resolver: yupResolver(createAppointmentFormSchema({ maximumDate, messages: appointments })),
@@ -63,13 +67,14 @@ export function AppointmentForm({
 
   async function saveValues(values: AppointmentFormValues): Promise<void> {
     const fields = toAppointmentFields(values, appointment);
-    const savedId = await saveMutation.mutateAsync({
+    const savedAppointment = await saveMutation.mutateAsync({
       appointmentId: appointment?.id,
       fields,
       sourceAppointmentId,
     });
     showToast({ message: common.saved });
-    leaveScreen(() => onSaved(savedId));
+    leaveScreen(() => onSaved(savedAppointment.id));
+    if (hasPendingReminder(savedAppointment, currentTime)) requestReminderPermission();
   }
 
   return (

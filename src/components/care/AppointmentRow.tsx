@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import type { AppointmentWithDoctor } from '../../domain/appointments/appointment';
 import { getAppointmentPhase, getLocalStart } from '../../domain/appointments/appointmentTime';
 import { countDoneItems } from '../../domain/appointments/preparation';
-import { toLocalDate } from '../../domain/time/localDate';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { getDayOfMonth, toLocalDate } from '../../domain/time/localDate';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
-import { formatRelativeDate } from '../../i18n/formatRelativeDate';
 import { joinLabels } from '../ui/joinLabels';
 import { ListRow } from '../ui/ListRow';
-import { getAppointmentTitle, getDoctorName, isSameYear, joinDetails } from './appointmentText';
+import { formatAppointmentStart, getAppointmentTitle, getDoctorName } from './appointmentText';
 import { DateTile } from './DateTile';
 
 interface AppointmentRowProps {
@@ -20,26 +20,25 @@ interface AppointmentRowProps {
 export function AppointmentRow({ appointment, isSelected, onPress }: AppointmentRowProps): ReactElement {
   const localization = useLocalization();
   const currentTime = useCurrentTime();
-  const { text, formatDate, formatTime } = localization;
+  const { text, formatDate } = localization;
   const { prepItems, status } = appointment;
-  const { date, time } = getLocalStart(appointment);
-  const today = toLocalDate(currentTime);
+  const { date } = getLocalStart(appointment);
   const phase = getAppointmentPhase(appointment, currentTime);
 
   const title = getAppointmentTitle(text, appointment);
   const doctorName = appointment.title !== '' && getDoctorName(text, appointment);
-  const dayText = formatRelativeDate(
+  const startText = formatAppointmentStart(
     localization,
-    date,
-    today,
-    isSameYear(date, today) ? 'shortWeekday' : 'medium',
+    appointment,
+    toLocalDate(currentTime),
+    'shortWeekday',
   );
   const phaseText = phase !== 'upcoming' && text.care.appointments.phases[phase];
   const progressText =
     phase === 'upcoming' &&
     prepItems.length > 0 &&
     text.care.preparation.progress(countDoneItems(prepItems), prepItems.length);
-  const subtitleLines = [joinDetails(phaseText, `${dayText} ${formatTime(time)}`, progressText), doctorName];
+  const subtitleLines = [joinDetails(phaseText, startText, progressText), doctorName];
 
   return (
     <ListRow
@@ -47,14 +46,11 @@ export function AppointmentRow({ appointment, isSelected, onPress }: Appointment
       title={title}
       subtitle={subtitleLines.filter(Boolean).join('\n')}
       subtitleColor={phase === 'started' ? 'primaryText' : undefined}
-      numberOfLines={4}
+      numberOfLines={3}
       accessibilityLabel={joinLabels(
+        `${formatDate(date, 'shortMonth')} ${getDayOfMonth(date)}`,
         title,
-        formatDate(date, 'full'),
-        formatTime(time),
-        doctorName,
-        phaseText,
-        progressText,
+        ...subtitleLines,
       )}
       isSelected={isSelected}
       onPress={onPress}

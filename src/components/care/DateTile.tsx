@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { LocalDate } from '../../domain/time/localDate';
+import { getDayOfMonth, type LocalDate } from '../../domain/time/localDate';
 import { useLocalization } from '../../hooks/useLocalization';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
@@ -13,7 +13,7 @@ interface DateTileProps {
   isMuted: boolean;
 }
 
-/** Decorative: the row around it names the date in full. */
+/** Decorative: the row around it names the date. */
 export function DateTile({ date, isMuted }: DateTileProps): ReactElement {
   const styles = useStyles(createStyles);
   const { formatDate } = useLocalization();
@@ -24,7 +24,7 @@ export function DateTile({ date, isMuted }: DateTileProps): ReactElement {
         {formatDate(date, 'shortMonth')}
       </AppText>
       <AppText variant="headline" weight="extraBold" color={color} style={styles.day}>
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </AppText>
     </View>
   );

@@ -1,14 +1,12 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getLocalStart } from '../../domain/appointments/appointmentTime';
 import { useFutureAppointments } from '../../hooks/care/useAppointments';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
-import { formatRelativeDate } from '../../i18n/formatRelativeDate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { FigureTile } from '../ui/FigureTile';
-import { isSameYear, joinDetails } from './appointmentText';
+import { formatAppointmentStart } from './appointmentText';
 
 /** Renders nothing without a future appointment. */
 export function NextVisitTile(): ReactElement | null {
@@ -18,14 +16,6 @@ export function NextVisitTile(): ReactElement | null {
   const [appointment] = useFutureAppointments();
   if (!appointment) return null;
 
-  const { date, time } = getLocalStart(appointment);
-  const isThisYear = isSameYear(date, today);
-  const dateText = formatRelativeDate(
-    localization,
-    date,
-    today,
-    isThisYear ? 'shortWeekdayDayMonth' : 'medium',
-  );
   return (
     <View style={styles.tile}>
       <FigureTile
@@ -33,7 +23,7 @@ export function NextVisitTile(): ReactElement | null {
         icon={Stethoscope}
         iconColor="appointment"
         label={localization.text.care.appointments.nextVisit}
-        value={joinDetails(dateText, localization.formatTime(time))}
+        value={formatAppointmentStart(localization, appointment, today, 'shortWeekdayDayMonth')}
         onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
       />
     </View>

@@ -28,6 +28,7 @@ export function ReminderField({ control }: { control: Control<AppointmentFormVal
     <>
       <ChoiceField<string | number>
         label={reminder.label}
+        presentation="sheet"
         options={[
           { value: NO_REMINDER, label: reminder.none },
           ...REMINDER_OFFSETS_MINUTES.map((minutes) => ({

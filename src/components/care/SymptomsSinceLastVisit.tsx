@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Appointment } from '../../domain/appointments/appointment';
 import type { VisitPeriod } from '../../domain/appointments/visitPeriod';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { useVisitPeriod } from '../../hooks/care/useAppointments';
 import { useSummary } from '../../hooks/summary/useSummary';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -9,7 +10,6 @@ import { BarList } from '../ui/BarList';
 import { Card } from '../ui/Card';
 import { QueryBoundary } from '../ui/QueryBoundary';
 import { SectionHeader } from '../ui/SectionHeader';
-import { joinDetails } from './appointmentText';
 
 const MAX_SYMPTOM_COUNT = 5;
 
@@ -39,13 +39,11 @@ function PeriodSummary({ period }: { period: VisitPeriod }): ReactElement {
           </AppText>
           {symptoms.length > 0 ? (
             <BarList
-              items={symptoms
-                .slice(0, MAX_SYMPTOM_COUNT)
-                .map(({ label, dayCount }) => ({
-                  label,
-                  value: dayCount,
-                  valueText: text.common.dayCount(dayCount),
-                }))}
+              items={symptoms.slice(0, MAX_SYMPTOM_COUNT).map(({ label, dayCount }) => ({
+                label,
+                value: dayCount,
+                valueText: text.common.dayCount(dayCount),
+              }))}
             />
           ) : (
             <AppText variant="row">

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useErrorToast } from '../../hooks/useErrorToast';
-import { useLocalization } from '../../hooks/useLocalization';
 import { Button } from '../ui/Button';
 import { TextField, type TextFieldProps } from '../ui/fields/TextField';
 import { Sheet } from '../ui/Sheet';
@@ -25,13 +24,13 @@ export function TextEntrySheet({
   onSubmit,
   onClose,
 }: TextEntrySheetProps): ReactElement {
-  const { discard } = useLocalization().text.common;
-  const requestConfirmation = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const { showError } = useErrorToast();
   const [enteredText, setEnteredText] = useState(initialText);
   const [isSubmitting, setIsSubmitting] = useState(false);
 
   async function submitText(): Promise<void> {
+    if (isSubmitting) return;
     setIsSubmitting(true);
     try {
       await onSubmit(enteredText);
@@ -43,15 +42,7 @@ export function TextEntrySheet({
   }
 
   async function requestClose(): Promise<void> {
-    const canClose =
-      enteredText.trim() === initialText.trim() ||
-      (await requestConfirmation({
-        title: discard.title,
-        message: discard.message,
-        confirmLabel: discard.confirm,
-        cancelLabel: discard.cancel,
-        isDestructive: true,
-      }));
+    const canClose = enteredText.trim() === initialText.trim() || (await confirmDiscard());
     if (canClose) onClose();
   }
 

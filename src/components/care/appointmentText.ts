@@ -1,5 +1,9 @@
-import type { AppointmentWithDoctor } from '../../domain/appointments/appointment';
-import type { LocalDate } from '../../domain/time/localDate';
+import type { Appointment, AppointmentWithDoctor } from '../../domain/appointments/appointment';
+import { getLocalStart } from '../../domain/appointments/appointmentTime';
+import { isSameYear, type LocalDate } from '../../domain/time/localDate';
+import type { DateStyle } from '../../i18n/createFormatter';
+import type { Localization } from '../../i18n/createLocalization';
+import { formatRelativeDate } from '../../i18n/formatRelativeDate';
 import type { Dictionary } from '../../i18n/locales/en';
 
 /** Returns null for an appointment that never had a doctor. */
@@ -14,10 +18,19 @@ export function getAppointmentTitle(text: Dictionary, appointment: AppointmentWi
   return appointment.title || (getDoctorName(text, appointment) ?? text.care.appointments.title);
 }
 
-export function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean {
-  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
-}
-
-export function joinDetails(...details: (string | null | false)[]): string {
-  return details.filter(Boolean).join(' · ');
+/** Returns a text such as "Tomorrow, 10:30". A day in another year always shows that year. */
+export function formatAppointmentStart(
+  localization: Localization,
+  appointment: Appointment,
+  today: LocalDate,
+  thisYearStyle: DateStyle,
+): string {
+  const { date, time } = getLocalStart(appointment);
+  const dayText = formatRelativeDate(
+    localization,
+    date,
+    today,
+    isSameYear(date, today) ? thisYearStyle : 'medium',
+  );
+  return `${dayText}, ${localization.formatTime(time)}`;
 }

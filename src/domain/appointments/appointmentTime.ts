@@ -20,6 +20,12 @@ export function getAppointmentPhase({ status, startsAt }: Appointment, currentTi
   return status === 'upcoming' && toEpochMs(startsAt) <= currentTime.getTime() ? 'started' : status;
 }
 
+/** True when a notification is due for `appointment` after `currentTime`. */
+export function hasPendingReminder(appointment: Appointment, currentTime: Date): boolean {
+  const { status, reminderMinutes } = appointment;
+  return status === 'upcoming' && reminderMinutes !== null && !isReminderTimePast(appointment, currentTime);
+}
+
 /** False for an appointment without a reminder. */
 export function isReminderTimePast(
   { startsAt, reminderMinutes }: Pick<Appointment, 'startsAt' | 'reminderMinutes'>,

@@ -59,6 +59,14 @@ export function isLocalDateTime(text: string): boolean {
   return isLocalDate(text.slice(0, 10)) && text[10] === 'T' && isLocalTime(text.slice(11));
 }
 
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(8, 10));
+}
+
+export function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}
+
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(toInstant(date), dayCount));
 }

@@ -62,7 +62,7 @@ export function useVisitPeriod(appointment: Appointment): UseQueryResult<VisitPe
   );
 }
 
-export function useSaveAppointment(): UseMutationResult<string, Error, SaveAppointmentInput> {
+export function useSaveAppointment(): UseMutationResult<Appointment, Error, SaveAppointmentInput> {
   return useServiceMutation(saveAppointment);
 }
 

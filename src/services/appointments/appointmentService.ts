@@ -1,5 +1,9 @@
 import { appointmentTable } from '../../data/repositories/appointmentRepository';
-import { appointmentSchema, type AppointmentStatus } from '../../domain/appointments/appointment';
+import {
+  appointmentSchema,
+  type Appointment,
+  type AppointmentStatus,
+} from '../../domain/appointments/appointment';
 import type { AppointmentFields } from '../../domain/appointments/appointmentForm';
 import { createId } from '../createId';
 import type { Services } from '../Services';
@@ -20,22 +24,22 @@ export interface StatusChange {
   visitNotes?: string;
 }
 
-/** Resolves with the appointment's id. */
 export function saveAppointment(
   { database }: Services,
   { appointmentId = createId(), fields, sourceAppointmentId }: SaveAppointmentInput,
-): Promise<string> {
+): Promise<Appointment> {
   return database.runTransaction(async (sql) => {
     const storedAppointment = await appointmentTable.findRecord(sql, appointmentId);
     const baseAppointment = storedAppointment ?? { id: appointmentId, status: 'upcoming', visitNotes: '' };
-    await appointmentTable.saveRecord(sql, appointmentSchema.validateSync({ ...baseAppointment, ...fields }));
+    const appointment = appointmentSchema.validateSync({ ...baseAppointment, ...fields });
+    await appointmentTable.saveRecord(sql, appointment);
     if (sourceAppointmentId !== undefined) {
       const carriedIds = new Set(fields.prepItems.map((item) => item.id));
       await updateAppointment(sql, sourceAppointmentId, ({ prepItems }) => ({
         prepItems: prepItems.filter((item) => !carriedIds.has(item.id)),
       }));
     }
-    return appointmentId;
+    return appointment;
   });
 }
 

@@ -26,7 +26,7 @@ export const care = {
     deleteMessage: 'Their appointments stay, and will show “Unknown doctor”.',
     unknown: 'Unknown doctor',
     emptyTitle: 'No doctors yet',
-    emptyMessage: 'Keep the people who treat you one tap away.',
+    emptyMessage: 'Keep the numbers and addresses of the people who treat you at hand.',
     missing: 'This doctor is no longer in your list',
     addContactDetails: 'Add contact details',
     name: 'Name',
