@@ -32,6 +32,7 @@ CREATE TABLE observations (
 ) STRICT;
 CREATE INDEX observationsByInstant ON observations (occurredAtMs, id);
 CREATE INDEX observationsByDate ON observations (recordedDate);
+CREATE INDEX observationsWithPhotos ON observations (occurredAtMs, id) WHERE attachmentIds <> '[]';
 
 CREATE TABLE observationDraft (
   id INTEGER PRIMARY KEY CHECK (id = 1),

@@ -1,0 +1,89 @@
+import type { Dictionary } from '../../src/i18n/locales/en';
+import type { PreviewUser } from '../support/PreviewUser';
+import type { ScreenState } from '../support/screenStates';
+
+function openTrends(user: PreviewUser, text: Dictionary): Promise<void> {
+  return user.pressButton(text.trends.recentDays(14));
+}
+
+async function openPeriod(user: PreviewUser, text: Dictionary, presetName: string): Promise<void> {
+  await openTrends(user, text);
+  await user.openTab(presetName);
+}
+
+async function openTimeline(user: PreviewUser, text: Dictionary): Promise<void> {
+  await openTrends(user, text);
+  await user.pressButton(text.trends.timeline.title);
+}
+
+async function selectTwoPhotos(user: PreviewUser, text: Dictionary): Promise<void> {
+  await openTimeline(user, text);
+  await user.page.getByRole('checkbox').first().click();
+  await user.page.getByRole('checkbox').nth(4).click();
+}
+
+async function openComparison(user: PreviewUser, text: Dictionary): Promise<void> {
+  await selectTwoPhotos(user, text);
+  await user.pressButton(new RegExp(`^${text.trends.timeline.compare}$`));
+}
+
+export const screenStates: ScreenState[] = [
+  { name: 'card', scenario: 'sample', steps: (user, text) => user.revealText(text.trends.recentDays(14)) },
+  { name: 'period-30-days', scenario: 'sample', steps: openTrends },
+  {
+    name: 'period-90-days',
+    scenario: 'sample',
+    steps: (user, text) => openPeriod(user, text, text.report.presets.last90Days),
+  },
+  {
+    name: 'period-year',
+    scenario: 'sample',
+    steps: (user, text) => openPeriod(user, text, text.report.presets.lastYear),
+  },
+  {
+    name: 'lists',
+    scenario: 'sample',
+    async steps(user, text) {
+      await openPeriod(user, text, text.report.presets.last90Days);
+      await user.revealText(text.trends.timeline.openHint);
+    },
+  },
+  { name: 'long-text', scenario: 'long-text', steps: openTrends },
+  {
+    name: 'values',
+    scenario: 'sample',
+    async steps(user, text) {
+      await openTrends(user, text);
+      await user.pressButton(text.trends.charts.showList);
+    },
+  },
+  {
+    name: 'explanation',
+    scenario: 'sample',
+    async steps(user, text) {
+      await openTrends(user, text);
+      await user.pressButton(text.common.aboutTopic(text.trends.overview));
+    },
+  },
+  {
+    name: 'error',
+    scenario: 'sample',
+    async steps(user, text) {
+      await user.revealText(text.trends.recentDays(14));
+      await user.startFailure('failing-reads');
+      await openTrends(user, text);
+      await user.revealText(text.common.errors.loadTitle);
+    },
+  },
+  { name: 'photos-timeline', scenario: 'sample', steps: openTimeline },
+  { name: 'photos-selected', scenario: 'sample', steps: selectTwoPhotos },
+  { name: 'photos-side-by-side', scenario: 'sample', steps: openComparison },
+  {
+    name: 'photos-stacked',
+    scenario: 'sample',
+    async steps(user, text) {
+      await openComparison(user, text);
+      await user.openTab(text.trends.comparison.layouts.stacked);
+    },
+  },
+];

@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { countDaysBetween } from '../../domain/time/localDate';
+import { getPhotoDate, type PhotoComparison } from '../../domain/trends/photoTimeline';
+import { useLocalization } from '../../hooks/useLocalization';
+import { SPACING } from '../../theme/metrics';
+import { AppText } from '../ui/AppText';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { CONTENT_COLUMN_STYLE } from '../ui/surfaceStyles';
+import { ComparisonPane } from './ComparisonPane';
+
+const LAYOUTS = ['sideBySide', 'stacked'] as const;
+
+export function PhotoComparisonView({ earlierPhoto, laterPhoto }: PhotoComparison): ReactElement {
+  const { comparison } = useLocalization().text.trends;
+  const insets = useSafeAreaInsets();
+  const [layout, setLayout] = useState<(typeof LAYOUTS)[number]>('sideBySide');
+  // After a change of time zone, the later photo can have the earlier date.
+  const dayCount = Math.abs(countDaysBetween(getPhotoDate(earlierPhoto), getPhotoDate(laterPhoto)));
+
+  return (
+    <View style={[styles.container, { paddingBottom: insets.bottom + SPACING.md }]}>
+      <AppText variant="heading" align="center" isHeading>
+        {dayCount === 0 ? comparison.sameDay : comparison.interval(dayCount)}
+      </AppText>
+      <View style={[styles.panes, layout === 'sideBySide' && styles.sideBySide]}>
+        <ComparisonPane photo={earlierPhoto} />
+        <ComparisonPane photo={laterPhoto} />
+      </View>
+      <View style={CONTENT_COLUMN_STYLE}>
+        <SegmentedControl
+          options={LAYOUTS.map((value) => ({ value, label: comparison.layouts[value] }))}
+          value={layout}
+          onChange={setLayout}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, gap: SPACING.cardGap, paddingHorizontal: SPACING.screen },
+  panes: { flex: 1, gap: SPACING.sm },
+  sideBySide: { flexDirection: 'row' },
+});

@@ -1,0 +1,56 @@
+import Images from 'lucide-react-native/icons/images';
+import { useState, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TrendsContent } from '../../components/trends/TrendsContent';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryBoundary } from '../../components/ui/QueryBoundary';
+import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { StackScreen } from '../../components/ui/StackScreen';
+import { getPresetRange, type RangePreset } from '../../domain/report/reportRange';
+import { useSummary } from '../../hooks/summary/useSummary';
+import { useToday } from '../../hooks/useCurrentTime';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { SPACING } from '../../theme/metrics';
+
+/** A subset of the report's presets, so that the same name means the same days in both. */
+const PRESETS: readonly RangePreset[] = ['last30Days', 'last90Days', 'lastYear'];
+const MAX_TWO_COLUMN_WIDTH = 1200;
+
+export function TrendsScreen(): ReactElement {
+  const { trends, report } = useLocalization().text;
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const [preset, setPreset] = useState<RangePreset>('last30Days');
+  const summaryQuery = useSummary(getPresetRange(preset, useToday()));
+
+  return (
+    <StackScreen
+      title={trends.title}
+      isScrollable={false}
+      isFullWidth
+      actions={
+        <IconButton
+          icon={Images}
+          label={trends.timeline.title}
+          onPress={() => navigation.navigate('PhotoTimeline')}
+        />
+      }
+      subHeader={
+        <SegmentedControl
+          accessibilityLabel={report.period}
+          options={PRESETS.map((value) => ({ value, label: report.presets[value] }))}
+          value={preset}
+          onChange={setPreset}
+        />
+      }
+    >
+      <ScreenScrollView
+        contentContainerStyle={{ maxWidth: MAX_TWO_COLUMN_WIDTH, paddingBottom: SPACING.xl + insets.bottom }}
+      >
+        <QueryBoundary query={summaryQuery}>{(summary) => <TrendsContent summary={summary} />}</QueryBoundary>
+      </ScreenScrollView>
+    </StackScreen>
+  );
+}
