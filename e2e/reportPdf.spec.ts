@@ -165,6 +165,7 @@ for (const localeTag of ['en-US', 'fr-CA', 'de-DE']) {
 
     const [, secondPage] = await printPages(page, { ...sample, observations }, { localeTag, appointmentId });
 
-    expect(secondPage?.text).toMatch(/^Profil/);
+    // The footer is the first line in content order.
+    expect(secondPage?.lines[1]).toMatch(/^Profil/);
   });
 }

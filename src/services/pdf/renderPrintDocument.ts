@@ -9,6 +9,7 @@ export const PRINT_COLORS = PALETTES.light;
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
 
+// A ligature is one character in the PDF's text, so a search for "flushing" would miss it.
 const BASE_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html {
@@ -18,6 +19,7 @@ html {
 body {
   color: ${PRINT_COLORS.onSurface};
   font: 9pt/1.35 -apple-system, Roboto, 'Noto Sans', sans-serif;
+  font-variant-ligatures: no-common-ligatures;
   overflow-wrap: anywhere;
 }
 .literal { white-space: pre-wrap; }`;
