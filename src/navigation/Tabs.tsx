@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useCaptureRecovery } from '../hooks/documents/useCaptureRecovery';
 import { useIsTablet } from '../hooks/useIsTablet';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { CareScreen } from '../screens/care/CareScreen';
@@ -15,6 +16,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function Tabs(): ReactElement {
   const isTablet = useIsTablet();
   const isMotionReduced = useReducedMotion();
+  useCaptureRecovery();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -1,4 +1,5 @@
 import { object, string, type ObjectSchema } from 'yup';
+import type { Attachment } from '../attachments/attachment';
 import { idSchema, localDateSchema, textSchema } from '../records/fieldSchemas';
 import type { LocalDate } from '../time/localDate';
 
@@ -11,6 +12,11 @@ export interface MedicalDocument {
   category: DocumentCategory;
   docDate: LocalDate;
   attachmentId: string;
+}
+
+export interface StoredDocument {
+  document: MedicalDocument;
+  attachment: Attachment;
 }
 
 export const documentSchema: ObjectSchema<MedicalDocument> = object({

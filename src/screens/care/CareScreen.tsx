@@ -1,15 +1,16 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import { AppointmentDetail } from '../../components/care/AppointmentDetail';
 import { AppointmentsSection } from '../../components/care/AppointmentsSection';
 import { DoctorDetail } from '../../components/care/DoctorDetail';
 import { DoctorsSection } from '../../components/care/DoctorsSection';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { DocumentDetail } from '../../components/documents/DocumentDetail';
+import { DocumentsSection } from '../../components/documents/DocumentsSection';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { SplitView } from '../../components/ui/SplitView';
 import { TabScreen } from '../../components/ui/TabScreen';
 import { useAppointmentLists } from '../../hooks/care/useAppointments';
 import { useDoctors } from '../../hooks/care/useDoctors';
+import { useDocuments } from '../../hooks/documents/useDocuments';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { CareSection, TabRouteProps } from '../../navigation/routes';
@@ -21,12 +22,14 @@ export function CareScreen({ route, navigation }: TabRouteProps<'Care'>): ReactE
   const isTablet = useIsTablet();
   const { data: appointmentLists } = useAppointmentLists(null);
   const { data: doctors } = useDoctors();
+  const { data: storedDocuments } = useDocuments();
   const [chosenIds, setChosenIds] = useState<Partial<Record<CareSection, string>>>({});
   const section = route.params?.section ?? 'appointments';
 
   const firstIds: Partial<Record<CareSection, string>> = {
     appointments: (appointmentLists?.upcoming[0] ?? appointmentLists?.past[0])?.id,
     doctors: doctors?.[0]?.id,
+    documents: storedDocuments?.[0]?.document.id,
   };
   const selectedId = isTablet ? (chosenIds[section] ?? firstIds[section]) : undefined;
 
@@ -42,7 +45,16 @@ export function CareScreen({ route, navigation }: TabRouteProps<'Care'>): ReactE
     navigation.navigate('DoctorDetail', { doctorId });
   }
 
+  function openDocument(documentId: string): void {
+    navigation.navigate('DocumentViewer', { documentId });
+  }
+
   function renderDetail(recordId: string): ReactElement {
+    if (section === 'documents') {
+      return (
+        <DocumentDetail key={recordId} documentId={recordId} onDeleted={() => selectRecord(undefined)} />
+      );
+    }
     return section === 'doctors' ? (
       <DoctorDetail key={recordId} doctorId={recordId} onDeleted={() => selectRecord(undefined)} />
     ) : (
@@ -74,7 +86,9 @@ export function CareScreen({ route, navigation }: TabRouteProps<'Care'>): ReactE
           {section === 'doctors' && (
             <DoctorsSection selectedId={selectedId} onSelect={isTablet ? selectRecord : openDoctor} />
           )}
-          {section === 'documents' && <EmptyState icon={FileText} title={care.noDocuments} />}
+          {section === 'documents' && (
+            <DocumentsSection selectedId={selectedId} onSelect={isTablet ? selectRecord : openDocument} />
+          )}
         </TabScreen>
       }
       detail={selectedId !== undefined && renderDetail(selectedId)}

@@ -24,7 +24,7 @@ export function getThumbnailPath(attachmentPath: string): string {
 }
 
 /** Replaces the characters of `fileName` that a file system or a URI would interpret. */
-export function createTemporaryPath(fileName: string): string {
+export function createTemporaryPath(fileName: string, directoryName = createId()): string {
   const safeFileName = fileName.replace(/[/\\:*?"<>|#%]|\s|^\.+/g, ' ').trim();
-  return `${TEMPORARY_DIRECTORY}/${createId()}/${safeFileName}`;
+  return `${TEMPORARY_DIRECTORY}/${directoryName}/${safeFileName}`;
 }

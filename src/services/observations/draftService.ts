@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { attachmentTable, listAttachments } from '../../data/repositories/attachmentRepository';
+import { documentCaptureTable } from '../../data/repositories/documentRepository';
 import { observationDraftTable } from '../../data/repositories/observationDraftRepository';
 import { deletePendingPaths, insertPendingPaths } from '../../data/repositories/pendingFileRepository';
 import type { Attachment } from '../../domain/attachments/attachment';
@@ -65,6 +66,9 @@ function withPhotos(draft: ObservationDraft, photos: Attachment[]): ObservationD
 
 /** Adds the photos of a picker that finished after Android destroyed the activity. */
 async function addPendingPhotos(services: Services, draft: ObservationDraft): Promise<ObservationDraft> {
+  const documentCapture = await services.database.runRead((sql) => documentCaptureTable.findValue(sql));
+  // The document editor opened that picker, so its photo is not for this draft.
+  if (documentCapture) return draft;
   const uris = await services.photoSource.getPendingPhotoUris().catch(() => []);
   const { photos } = await storeObservationPhotos(services, draft, uris);
   if (photos.length === 0) return draft;

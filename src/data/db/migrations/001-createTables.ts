@@ -132,6 +132,12 @@ CREATE TABLE documents (
   docDate TEXT NOT NULL,
   attachmentId TEXT NOT NULL
 ) STRICT;
+CREATE INDEX documentsByDate ON documents (docDate);
+
+CREATE TABLE documentCapture (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  content TEXT NOT NULL
+) STRICT;
 
 CREATE TABLE results (
   id TEXT PRIMARY KEY,

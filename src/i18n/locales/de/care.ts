@@ -2,7 +2,6 @@ import type { Dictionary } from '../en';
 
 export const care: Dictionary['care'] = {
   sections: { appointments: 'Termine', doctors: 'Ärzte', documents: 'Dokumente' },
-  noDocuments: 'Noch keine Dokumente',
   phoneErrors: {
     notANumber: 'Das sieht nicht wie eine Telefonnummer aus. Verwenden Sie Ziffern, Leerzeichen und +.',
     tooShort: 'Diese Nummer ist zu kurz. Geben Sie auch die Vorwahl an.',

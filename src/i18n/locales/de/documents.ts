@@ -3,7 +3,6 @@ import type { Dictionary } from '../en';
 export const documents: Dictionary['documents'] = {
   add: 'Dokument hinzufügen',
   title: 'Dokument',
-  nothingSelected: 'Wählen Sie ein Dokument zum Lesen',
   emptyTitle: 'Noch keine Dokumente',
   emptyMessage: 'So haben Sie Befunde, Rezepte und Briefe immer dabei, auch ohne Verbindung.',
   search: 'Dokumente suchen',

@@ -1,6 +1,5 @@
 export const care = {
   sections: { appointments: 'Appointments', doctors: 'Doctors', documents: 'Documents' },
-  noDocuments: 'No documents yet',
   phoneErrors: {
     notANumber: 'This doesn’t look like a phone number. Use digits, spaces and +.',
     tooShort: 'This number is too short. Include the area code.',

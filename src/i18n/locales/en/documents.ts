@@ -1,7 +1,6 @@
 export const documents = {
   add: 'Add a document',
   title: 'Document',
-  nothingSelected: 'Choose a document to read it',
   emptyTitle: 'No documents yet',
   emptyMessage: 'Keep reports, prescriptions and letters at hand, even without a connection.',
   search: 'Search documents',

@@ -2,7 +2,6 @@ import type { Dictionary } from '../en';
 
 export const care: Dictionary['care'] = {
   sections: { appointments: 'Rendez-vous', doctors: 'Médecins', documents: 'Documents' },
-  noDocuments: 'Aucun document pour l’instant',
   phoneErrors: {
     notANumber: 'Cela ne ressemble pas à un numéro de téléphone. Utilisez des chiffres, des espaces et +.',
     tooShort: 'Ce numéro est trop court. Saisissez-le en entier.',

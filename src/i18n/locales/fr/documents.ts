@@ -3,7 +3,6 @@ import type { Dictionary } from '../en';
 export const documents: Dictionary['documents'] = {
   add: 'Ajouter un document',
   title: 'Document',
-  nothingSelected: 'Choisissez un document pour le lire',
   emptyTitle: 'Aucun document pour l’instant',
   emptyMessage: 'Gardez comptes rendus, ordonnances et courriers sous la main, même sans connexion.',
   search: 'Rechercher un document',

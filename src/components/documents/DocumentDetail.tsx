@@ -1,0 +1,140 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isPdf } from '../../domain/documents/fileType';
+import {
+  useDeleteDocument,
+  useDocument,
+  useDocumentSharing,
+  type DocumentWithResults,
+} from '../../hooks/documents/useDocuments';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useToast } from '../../hooks/useToast';
+import { formatDocumentTitle } from '../../i18n/formatDocument';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { SPACING } from '../../theme/metrics';
+import { RecordFallbackScreen } from '../care/RecordFallbackScreen';
+import { ZoomableImage } from '../journal/ZoomableImage';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup } from '../ui/RowGroup';
+import { StackScreen } from '../ui/StackScreen';
+import { DocumentSheet } from './DocumentSheet';
+import { PdfViewer } from './PdfViewer';
+import { ShareFooter } from './ShareFooter';
+
+interface DocumentDetailProps {
+  documentId: string;
+  onDeleted: () => void;
+}
+
+/** The viewer of a stored document: a pushed screen on a phone, and the detail pane on a tablet. */
+export function DocumentDetail({ documentId, onDeleted }: DocumentDetailProps): ReactElement {
+  const { documents } = useLocalization().text;
+  const documentQuery = useDocument(documentId);
+  if (!documentQuery.data) {
+    return (
+      <RecordFallbackScreen
+        title={documents.title}
+        missingTitle={documents.missingTitle}
+        query={documentQuery}
+      />
+    );
+  }
+  return <LoadedDocument stored={documentQuery.data} onDeleted={onDeleted} />;
+}
+
+function LoadedDocument({
+  stored,
+  onDeleted,
+}: {
+  stored: DocumentWithResults;
+  onDeleted: () => void;
+}): ReactElement {
+  const { document, attachment, results } = stored;
+  const localization = useLocalization();
+  const { documents, common } = localization.text;
+  const title = formatDocumentTitle(localization, document);
+  const navigation = useAppNavigation();
+  const sharing = useDocumentSharing(stored, title);
+  const deleteMutation = useDeleteDocument();
+  const requestConfirmation = useConfirm();
+  const { showToast } = useToast();
+  const { showError } = useErrorToast();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const resultSummary =
+    results.length > 0 ? documents.results.count(results.length) : documents.results.prompt;
+
+  async function confirmAndDelete(): Promise<void> {
+    const { deletion } = documents;
+    const isConfirmed = await requestConfirmation({
+      title: deletion.title,
+      message:
+        results.length > 0 ? `${deletion.message} ${deletion.resultsKept(results.length)}` : deletion.message,
+      confirmLabel: common.delete,
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    deleteMutation.mutate(document.id, {
+      onSuccess: () => {
+        showToast({ message: deletion.done });
+        onDeleted();
+      },
+      onError: showError,
+    });
+  }
+
+  return (
+    <StackScreen
+      title={documents.categories[document.category]}
+      isScrollable={false}
+      isFullWidth
+      actions={
+        <IconButton
+          icon={Pencil}
+          label={documents.editor.editTitle}
+          onPress={() => navigation.navigate('DocumentEditor', { documentId: document.id })}
+        />
+      }
+      footer={
+        <ShareFooter sharing={sharing}>
+          <IconButton
+            icon={Trash}
+            color="error"
+            label={documents.deletion.action}
+            isDisabled={deleteMutation.isPending}
+            onPress={() => void confirmAndDelete()}
+          />
+        </ShareFooter>
+      }
+    >
+      <View style={styles.summary}>
+        <RowGroup>
+          <ListRow
+            title={title}
+            subtitle={`${localization.formatDate(document.docDate)} · ${resultSummary}`}
+            numberOfLines={1}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </RowGroup>
+      </View>
+      {isPdf(attachment) ? (
+        <PdfViewer
+          path={attachment.fileUri}
+          title={title}
+          onOpenInSystemViewer={sharing.openInSystemViewer}
+        />
+      ) : (
+        <ZoomableImage attachment={attachment} accessibilityLabel={title} />
+      )}
+      <DocumentSheet stored={stored} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm },
+});

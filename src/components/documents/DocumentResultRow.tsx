@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { formatResultWithUnit } from '../../domain/results/formatResultValue';
+import type { Result } from '../../domain/results/result';
+import { useLocalization } from '../../hooks/useLocalization';
+import { ListRow, type ListRowProps } from '../ui/ListRow';
+
+interface DocumentResultRowProps extends Pick<ListRowProps, 'onPress' | 'actions' | 'trailing'> {
+  result: Result;
+}
+
+export function DocumentResultRow({ result, ...rowProps }: DocumentResultRowProps): ReactElement {
+  const localization = useLocalization();
+  return (
+    <ListRow
+      title={result.testName}
+      subtitle={`${formatResultWithUnit(localization, result)} · ${localization.formatDate(result.takenOn)}`}
+      numberOfLines={2}
+      {...rowProps}
+    />
+  );
+}
