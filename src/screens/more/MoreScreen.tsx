@@ -8,6 +8,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Star from 'lucide-react-native/icons/star';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
+import { LastExportNote } from '../../components/backup/LastExportNote';
 import { LanguageRow } from '../../components/more/LanguageRow';
 import { ThemePicker } from '../../components/more/ThemePicker';
 import { ActionTile } from '../../components/ui/ActionTile';
@@ -17,6 +18,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { TabScreen } from '../../components/ui/TabScreen';
 import { TileRow } from '../../components/ui/TileRow';
+import { useFrequentSymptoms } from '../../hooks/journal/useFrequentSymptoms';
 import { useOpenResource } from '../../hooks/more/useOpenResource';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useSetting } from '../../hooks/useSettings';
@@ -30,6 +32,7 @@ const RESOURCES = [
 export function MoreScreen({ navigation }: TabRouteProps<'More'>): ReactElement {
   const { more, privacy } = useLocalization().text;
   const isAppLockEnabled = useSetting('isAppLockEnabled');
+  const { data: frequentSymptoms } = useFrequentSymptoms();
   const openResource = useOpenResource();
 
   return (
@@ -40,11 +43,12 @@ export function MoreScreen({ navigation }: TabRouteProps<'More'>): ReactElement 
         <ActionTile icon={Upload} label={more.export} onPress={() => navigation.navigate('Export')} />
         <ActionTile icon={Download} label={more.import} onPress={() => navigation.navigate('Import')} />
       </TileRow>
+      <LastExportNote />
       <RowGroup>
         <ListRow
           leading={<IconTile icon={Star} />}
           title={more.frequentSymptoms}
-          subtitle={more.summarizeLabels([])}
+          subtitle={frequentSymptoms && more.summarizeLabels(frequentSymptoms.map(({ label }) => label))}
           onPress={() => navigation.navigate('FrequentSymptoms')}
         />
         <ListRow
