@@ -1,21 +1,19 @@
-import Eye from 'lucide-react-native/icons/eye';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ReportDestination, ReportStatus } from '../../hooks/report/useReportBuilder';
 import { useLocalization } from '../../hooks/useLocalization';
+import { SPACING } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
-import { TileRow } from '../ui/TileRow';
 import { ReportProgressPanel } from './ReportProgressPanel';
-
-const MIN_BUTTON_WIDTH = 130;
 
 interface ReportFooterProps {
   status: ReportStatus;
-  /** What to know before building. The footer shows it because the switches push it off the screen. */
-  notice: ReactElement | null;
+  /** What to know before building. */
+  notice: ReactNode;
   isDisabled: boolean;
   onBuild: (destination: ReportDestination) => void;
   onReset: () => void;
@@ -45,16 +43,22 @@ export function ReportFooter({
       ) : (
         notice
       )}
-      <TileRow minTileWidth={MIN_BUTTON_WIDTH}>
+      <View style={styles.buttons}>
         <Button
           variant="secondary"
-          icon={Eye}
+          style={styles.previewButton}
           label={labels.preview}
           isDisabled={isDisabled}
           onPress={() => onBuild('preview')}
         />
-        <Button icon={Share} label={labels.share} isDisabled={isDisabled} onPress={() => onBuild('share')} />
-      </TileRow>
+        <Button
+          icon={Share}
+          style={styles.shareButton}
+          label={labels.share}
+          isDisabled={isDisabled}
+          onPress={() => onBuild('share')}
+        />
+      </View>
       {status.type === 'sharingUnavailable' && (
         <Sheet isOpen onClose={onReset} title={labels.sharingUnavailable}>
           <AppText selectable>{labels.savedAt(status.uri)}</AppText>
@@ -63,3 +67,9 @@ export function ReportFooter({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.cardGap },
+  previewButton: { flexGrow: 1 },
+  shareButton: { flexGrow: 3, flexShrink: 1 },
+});

@@ -5,6 +5,7 @@ import { LANGUAGES } from '../../domain/settings/settings';
 import { useReportBuilder } from '../../hooks/report/useReportBuilder';
 import { useReportRecords } from '../../hooks/report/useReportQueries';
 import { useToday } from '../../hooks/useCurrentTime';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLocalization } from '../../hooks/useLocalization';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import type { ReportRequest } from '../../services/report/buildReport';
@@ -24,6 +25,7 @@ const LANGUAGE_OPTIONS = LANGUAGES.map((language) => ({ value: language, label: 
 export function ReportForm({ visit }: { visit: ReportVisit | null }): ReactElement {
   const { text, language: appLanguage } = useLocalization();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const { status, startBuild, resetBuild } = useReportBuilder();
   // Only the patient's choices are state, so the default range follows the current day.
   const [choices, setChoices] = useState<Partial<ReportRequest>>({});
@@ -38,6 +40,9 @@ export function ReportForm({ visit }: { visit: ReportVisit | null }): ReactEleme
   const recordsQuery = useReportRecords({ range, appointmentId });
   const records = findRangeError(range) ? undefined : recordsQuery.data;
 
+  // Pinned in the footer, where no switch can scroll it away, unless large text would fill the screen.
+  const notice = records && <ReportContentNotice records={records} parts={parts} />;
+
   /** A build that is running would no longer match the screen, so it is cancelled. */
   function updateChoices(changes: Partial<ReportRequest>): void {
     resetBuild();
@@ -50,13 +55,14 @@ export function ReportForm({ visit }: { visit: ReportVisit | null }): ReactEleme
       footer={
         <ReportFooter
           status={status}
-          notice={records ? <ReportContentNotice records={records} parts={parts} /> : null}
+          notice={!hasLargeText && notice}
           isDisabled={!records || !hasReportContent(records, parts)}
           onBuild={(destination) => void startBuild(request, destination)}
           onReset={resetBuild}
         />
       }
     >
+      {hasLargeText && notice}
       {visit && <ReportVisitNotice visit={visit} hasAppointmentsSection={parts.appointments} />}
       <ReportPeriodFields range={range} visit={visit} onChange={(value) => updateChoices({ range: value })} />
       {recordsQuery.isError && <ErrorState isCompact onRetry={() => void recordsQuery.refetch()} />}

@@ -10,11 +10,11 @@ import { useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { ReportVisit } from '../../services/report/loadReportVisit';
 import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { DateField } from '../ui/fields/DateField';
 import { FieldError } from '../ui/fields/FieldError';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { ChipGroup } from '../ui/ChipGroup';
 import { TileRow } from '../ui/TileRow';
 
 const MIN_DATE_FIELD_WIDTH = 164;
@@ -60,11 +60,13 @@ export function ReportPeriodFields({ range, visit, onChange }: ReportPeriodField
         <DateField
           label={labels.from}
           value={range.startDate}
+          maximumDate={today}
           onChange={(startDate) => onChange({ ...range, startDate })}
         />
         <DateField
           label={labels.to}
           value={range.endDate}
+          maximumDate={today}
           onChange={(endDate) => onChange({ ...range, endDate })}
         />
       </TileRow>

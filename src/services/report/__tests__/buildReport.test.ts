@@ -129,6 +129,15 @@ describe('buildReport', () => {
     expect(await buildReportText({ treatments })).toContain('expired 31 Dec 2026');
   });
 
+  it('counts rescue doses by month and amount', async () => {
+    const treatment = buildTreatment({ isRescue: true });
+    const doseRecords = [10, 20, 10].map((amount) => buildDoseRecord({ treatmentId: treatment.id, amount }));
+
+    const text = await buildReportText({ treatments: [treatment], doseRecords });
+
+    expect(text).toMatch(/January 2027 2 × Cetirizine 10 mg .*January 2027 1 × Cetirizine 20 mg/);
+  });
+
   it('sets the last value before the range beside the latest result', async () => {
     const results = [
       buildResult({ value: 40, takenOn: '2026-01-05' }),

@@ -1,11 +1,13 @@
-import { getDoseDate } from '../../../domain/doses/doseRecord';
+import { getDoseDate, type DoseRecord } from '../../../domain/doses/doseRecord';
+import { groupItems } from '../../../domain/report/groupItems';
 import { listReportTreatments } from '../../../domain/report/reportContent';
+import { getRecordedDate, getRecordedTime } from '../../../domain/time/timestamp';
 import { isTreatmentActive, type Treatment } from '../../../domain/treatments/treatment';
 import { formatMedicineChange } from '../../../i18n/formatMedicineChange';
 import { formatSchedule, formatTreatmentTitle } from '../../../i18n/formatTreatment';
 import { html, renderLiteralText, type HtmlValue } from '../../pdf/html';
 import { calculateReportChart } from './dailyChartSvg';
-import { formatDoseRecord, formatRecordedTime, joinParts } from './formatting';
+import { formatDoseRecord, joinParts } from './formatting';
 import { renderHeading, renderSectionHeading, renderStrongText, renderTable, renderTextLine } from './layout';
 import type { ReportContext } from './ReportContext';
 
@@ -48,15 +50,26 @@ function renderChanges(context: ReportContext): HtmlValue {
   return rows.length > 0 && [renderHeading(labels.medicineChanges), renderTable(columns, rows)];
 }
 
+function formatDoseTime({ formatDate, formatTime }: ReportContext, dose: DoseRecord): string {
+  if (dose.takenAt === null) return formatDate(getDoseDate(dose), 'dayMonth');
+  return `${formatDate(getRecordedDate(dose.takenAt), 'dayMonth')}, ${formatTime(getRecordedTime(dose.takenAt))}`;
+}
+
+/** One row for each month and medicine, so that the frequency can be read at a glance. */
 function renderRescueDoses(context: ReportContext): HtmlValue {
-  const { labels, text, summary, formatDate } = context;
-  const rows = summary.rescueDoses.map((dose) => [
-    dose.takenAt ? formatRecordedTime(context, dose.takenAt) : formatDate(getDoseDate(dose)),
-    renderLiteralText(formatDoseRecord(context, dose)),
-  ]);
+  const { labels, summary, formatDate } = context;
+  const dosesByMonth = groupItems(summary.rescueDoses, (dose) => formatDate(getDoseDate(dose), 'monthYear'));
+  const rows = [...dosesByMonth].flatMap(([month, monthDoses]) =>
+    [...groupItems(monthDoses, (dose) => formatDoseRecord(context, dose))].map(([title, doses]) => [
+      month,
+      html`<b>${doses.length} ×</b> ${renderLiteralText(title)}`,
+      joinParts(...doses.map((dose) => formatDoseTime(context, dose).replace(/ /g, '\u00a0'))),
+    ]),
+  );
   const columns = [
-    { label: text.common.date, width: 24 },
-    { label: labels.columns.medicine, width: 76 },
+    { label: labels.columns.month, width: 24 },
+    { label: labels.columns.doses, width: 34 },
+    { label: labels.columns.takenAt, width: 42 },
   ];
   return rows.length > 0 && [renderHeading(labels.rescueDoses), renderTable(columns, rows)];
 }
