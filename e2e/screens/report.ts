@@ -44,6 +44,15 @@ export const screenStates: ScreenState[] = [
     },
   },
   {
+    name: 'preview',
+    scenario: 'sample',
+    async steps(user, text) {
+      await openReport(user, text);
+      await user.pressButton(text.report.preview);
+      await user.page.frameLocator('iframe').locator('canvas').first().waitFor({ timeout: 60_000 });
+    },
+  },
+  {
     name: 'load-error',
     scenario: 'sample',
     async steps(user, text) {

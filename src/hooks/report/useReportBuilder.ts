@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
+import { PDF_MIME_TYPE } from '../../domain/documents/fileType';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { StorageFullError } from '../../platform/errors';
-import { PDF_MIME_TYPE, PdfTimeoutError } from '../../services/pdf/createPdfFile';
+import { PdfTimeoutError } from '../../services/pdf/createPdfFile';
 import {
   buildReport,
   EmptyReportError,

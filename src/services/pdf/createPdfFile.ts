@@ -2,7 +2,6 @@ import type { DeviceServices } from '../../platform/DeviceServices';
 import { createTemporaryPath } from '../files/filePaths';
 import type { PrintDocument } from './renderPrintDocument';
 
-export const PDF_MIME_TYPE = 'application/pdf';
 export const PDF_TIMEOUT_MS = 120_000;
 
 export class PdfTimeoutError extends Error {

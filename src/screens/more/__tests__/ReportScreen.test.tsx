@@ -92,6 +92,16 @@ it.each(['Cancel', 'Back'])('opens no share sheet after %s during a build', asyn
   expect(device.shareSheet.requests).toEqual([]);
 });
 
+it('previews the report, and shares the same file from the viewer', async () => {
+  const device = await openReportScreen(RECORDS);
+
+  await pressControl('Preview');
+  await pressControl('Share');
+
+  const expectedRequest = { path: device.pdfPrinter.requests[0]?.outputPath };
+  await waitFor(() => expect(device.shareSheet.requests).toMatchObject([expectedRequest]));
+});
+
 it('shows the file path when sharing is unavailable', async () => {
   const device = await openReportScreen(RECORDS);
   device.shareSheet.isAvailable = false;

@@ -1,8 +1,8 @@
 import type { Appointment, PreparationItem } from '../../../domain/appointments/appointment';
 import { getLocalStart } from '../../../domain/appointments/appointmentTime';
 import { listReportAppointments } from '../../../domain/report/reportContent';
+import { joinDetails } from '../../../domain/text/joinDetails';
 import { html, renderLiteralText, type HtmlValue, type Markup } from '../../pdf/html';
-import { joinParts } from './formatting';
 import { renderSectionHeading, renderStrongText, renderTable, renderTextLine } from './layout';
 import type { ReportContext } from './ReportContext';
 
@@ -15,7 +15,7 @@ export function renderPreparationItem({ text, done }: PreparationItem): Markup {
 function formatDoctor({ content, text }: ReportContext, { doctorId }: Appointment): string {
   if (doctorId === null) return '';
   const doctor = content.doctors.find(({ id }) => id === doctorId);
-  return doctor ? joinParts(doctor.name, doctor.specialty) : text.care.doctors.unknown;
+  return doctor ? joinDetails(doctor.name, doctor.specialty) : text.care.doctors.unknown;
 }
 
 function listAppointmentCells(context: ReportContext, appointment: Appointment): HtmlValue[] {
@@ -23,7 +23,7 @@ function listAppointmentCells(context: ReportContext, appointment: Appointment):
   const { id, title, place, status, visitNotes, prepItems } = appointment;
   const { date, time } = getLocalStart(appointment);
   const isVisit = id === content.visit?.id;
-  const statusText = joinParts(
+  const statusText = joinDetails(
     isVisit && labels.thisVisit,
     status !== 'upcoming' && text.care.appointments.phases[status],
   );

@@ -5,10 +5,6 @@ import { getRecordedDate, getRecordedTime, type Timestamp } from '../../../domai
 import { formatTreatmentTitle } from '../../../i18n/formatTreatment';
 import type { ReportContext } from './ReportContext';
 
-export function joinParts(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function formatRange({ labels, formatDate, content: { range } }: ReportContext): string {
   return labels.dateRange(formatDate(range.startDate), formatDate(range.endDate));
 }

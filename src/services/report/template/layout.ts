@@ -64,3 +64,8 @@ export function renderTextLine(text: string | null, label?: string): HtmlValue {
 export function renderStrongText(text: string): Markup {
   return html`<b>${renderLiteralText(text)}</b>`;
 }
+
+/** Sets short items of similar length in columns, so that no item is split between lines. */
+export function renderInlineList(items: readonly string[]): Markup {
+  return html`<div class="inline-list">${items.map((item) => html`<span>${item}</span>`)}</div>`;
+}

@@ -1,14 +1,22 @@
 import { getDoseDate, type DoseRecord } from '../../../domain/doses/doseRecord';
 import { groupItems } from '../../../domain/report/groupItems';
 import { listReportTreatments } from '../../../domain/report/reportContent';
+import { joinDetails } from '../../../domain/text/joinDetails';
 import { getRecordedDate, getRecordedTime } from '../../../domain/time/timestamp';
 import { isTreatmentActive, type Treatment } from '../../../domain/treatments/treatment';
 import { formatMedicineChange } from '../../../i18n/formatMedicineChange';
 import { formatSchedule, formatTreatmentTitle } from '../../../i18n/formatTreatment';
 import { html, renderLiteralText, type HtmlValue } from '../../pdf/html';
 import { calculateReportChart } from './dailyChartSvg';
-import { formatDoseRecord, joinParts } from './formatting';
-import { renderHeading, renderSectionHeading, renderStrongText, renderTable, renderTextLine } from './layout';
+import { formatDoseRecord } from './formatting';
+import {
+  renderHeading,
+  renderInlineList,
+  renderSectionHeading,
+  renderStrongText,
+  renderTable,
+  renderTextLine,
+} from './layout';
 import type { ReportContext } from './ReportContext';
 
 function listTreatmentCells(context: ReportContext, treatment: Treatment): HtmlValue[] {
@@ -19,7 +27,7 @@ function listTreatmentCells(context: ReportContext, treatment: Treatment): HtmlV
   return [
     [renderStrongText(formatTreatmentTitle(context, treatment)), renderTextLine(notes)],
     [
-      renderTextLine(joinParts(isRescue && labels.rescue, formatSchedule(context, treatment))),
+      renderTextLine(joinDetails(isRescue && labels.rescue, formatSchedule(context, treatment))),
       renderTextLine(expiresOn && text.medicines.expiry.onDate(formatDate(expiresOn))),
     ],
     [
@@ -63,13 +71,13 @@ function renderRescueDoses(context: ReportContext): HtmlValue {
     [...groupItems(monthDoses, (dose) => formatDoseRecord(context, dose))].map(([title, doses]) => [
       month,
       html`<b>${doses.length} ×</b> ${renderLiteralText(title)}`,
-      joinParts(...doses.map((dose) => formatDoseTime(context, dose).replace(/ /g, '\u00a0'))),
+      renderInlineList(doses.map((dose) => formatDoseTime(context, dose))),
     ]),
   );
   const columns = [
-    { label: labels.columns.month, width: 24 },
-    { label: labels.columns.doses, width: 34 },
-    { label: labels.columns.takenAt, width: 42 },
+    { label: labels.columns.month, width: 17 },
+    { label: labels.columns.doses, width: 31 },
+    { label: labels.columns.takenAt, width: 52 },
   ];
   return rows.length > 0 && [renderHeading(labels.rescueDoses), renderTable(columns, rows)];
 }

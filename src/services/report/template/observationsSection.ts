@@ -1,11 +1,12 @@
 import type { Observation } from '../../../domain/observations/observation';
 import { getSeverityBand, MAX_SEVERITY } from '../../../domain/observations/severity';
 import { groupItems } from '../../../domain/report/groupItems';
+import { joinDetails } from '../../../domain/text/joinDetails';
 import { getRecordedDate } from '../../../domain/time/timestamp';
 import { formatDuration } from '../../../i18n/formatObservation';
 import { html, renderLiteralText, type HtmlValue } from '../../pdf/html';
 import { renderDailyChart, renderSeveritySwatch } from './dailyChartSvg';
-import { formatLinkedDoses, formatRecordedTime, formatSeriousEvents, joinParts } from './formatting';
+import { formatLinkedDoses, formatRecordedTime, formatSeriousEvents } from './formatting';
 import { renderHeading, renderSectionHeading, renderStrongText, renderTable, renderTextLine } from './layout';
 import type { ReportContext } from './ReportContext';
 
@@ -13,7 +14,7 @@ function renderDetails(context: ReportContext, observation: Observation): HtmlVa
   const { labels, text, content } = context;
   const { symptoms, triggers, durationMinutes, attachmentIds, notes } = observation;
   const doses = formatLinkedDoses(context, observation);
-  const circumstances = joinParts(
+  const circumstances = joinDetails(
     triggers.length > 0 && `${labels.triggersLabel} ${triggers.join(', ')}`,
     durationMinutes !== null && `${labels.durationLabel} ${formatDuration(context, durationMinutes)}`,
     doses && `${labels.takenLabel} ${doses}`,
@@ -72,7 +73,7 @@ function renderMonths(context: ReportContext): HtmlValue {
 
 function renderAllLabelCounts({ summary, labels }: ReportContext, field: 'symptoms' | 'triggers'): HtmlValue {
   const items = summary[field].map(({ label, dayCount }) => `${label}\u00a0(${dayCount})`);
-  return items.length > 1 && [renderHeading(labels.allLabels[field]), renderTextLine(joinParts(...items))];
+  return items.length > 1 && [renderHeading(labels.allLabels[field]), renderTextLine(joinDetails(...items))];
 }
 
 export function renderObservationsSection(context: ReportContext): HtmlValue {

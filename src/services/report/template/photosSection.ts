@@ -1,7 +1,7 @@
 import { groupItems } from '../../../domain/report/groupItems';
 import { html, type HtmlValue, type Markup } from '../../pdf/html';
-import { formatRecordedTime, joinParts } from './formatting';
-import { renderHeading, renderSectionHeading, renderTextLine } from './layout';
+import { formatRecordedTime } from './formatting';
+import { renderHeading, renderInlineList, renderSectionHeading } from './layout';
 import type { ReportContext } from './ReportContext';
 
 const PHOTOS_PER_ROW = 3;
@@ -37,7 +37,7 @@ function renderOmittedPhotos(context: ReportContext, status: 'overLimit' | 'unre
   );
   return [
     renderHeading(labels.omittedPhotos[status], text.journal.photoCount(omittedPhotos.length)),
-    renderTextLine(joinParts(...entries)),
+    renderInlineList(entries),
   ];
 }
 

@@ -1,7 +1,7 @@
 import { formatPhoneNumber } from '../../../domain/phone/phoneNumber';
 import type { Profile } from '../../../domain/profile/profile';
+import { joinDetails } from '../../../domain/text/joinDetails';
 import { html, renderLiteralText, type HtmlValue } from '../../pdf/html';
-import { joinParts } from './formatting';
 import { renderRow, renderSectionHeading } from './layout';
 import type { ReportContext } from './ReportContext';
 
@@ -20,13 +20,13 @@ function formatProfileFields(context: ReportContext, profile: Profile): Record<P
     diagnosisDate: diagnosisDate && formatDate(diagnosisDate),
     diagnosisDetails: profile.diagnosisDetails,
     history: profile.history,
-    allergies: joinParts(...profile.allergies) || text.profile.noneRecorded,
-    triggers: joinParts(...profile.triggers),
-    medicinesToAvoid: joinParts(...profile.medicinesToAvoid),
-    medicinesTolerated: joinParts(...profile.medicinesTolerated),
+    allergies: joinDetails(...profile.allergies) || text.profile.noneRecorded,
+    triggers: joinDetails(...profile.triggers),
+    medicinesToAvoid: joinDetails(...profile.medicinesToAvoid),
+    medicinesTolerated: joinDetails(...profile.medicinesTolerated),
     emergencyNotes: profile.emergencyNotes,
     emergencyContacts: profile.emergencyContacts
-      .map(({ name, phone }) => joinParts(name, formatPhoneNumber(phone, locale.regionCode)))
+      .map(({ name, phone }) => joinDetails(name, formatPhoneNumber(phone, locale.regionCode)))
       .join('\n'),
   };
 }

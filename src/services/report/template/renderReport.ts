@@ -1,10 +1,11 @@
 import { groupItems } from '../../../domain/report/groupItems';
 import { calculateSummary } from '../../../domain/summary/summary';
+import { joinDetails } from '../../../domain/text/joinDetails';
 import type { Localization } from '../../../i18n/createLocalization';
 import { html } from '../../pdf/html';
 import { renderPrintDocument, type PrintDocument } from '../../pdf/renderPrintDocument';
 import { renderAppointmentsSection } from './appointmentsSection';
-import { formatBirthDate, formatRange, joinParts } from './formatting';
+import { formatBirthDate, formatRange } from './formatting';
 import { renderMedicinesSection } from './medicinesSection';
 import { renderObservationsSection } from './observationsSection';
 import { renderPhotosSection } from './photosSection';
@@ -41,7 +42,7 @@ export function renderReport(localization: Localization, input: ReportInput): Pr
     styles: REPORT_STYLES,
     body: html`${renderSummaryPage(context)}
       <div class="details">${sections}</div>`,
-    footerText: joinParts(
+    footerText: joinDetails(
       content.profile?.fullName ?? labels.title,
       formatBirthDate(context),
       formatRange(context),

@@ -63,6 +63,8 @@ header > div { max-width: 58%; }
   display: inline-block; min-width: 10.5pt; border: 0.75pt solid ${appointment}; border-radius: 6pt;
   color: ${appointment}; font-size: 6.5pt; line-height: 9pt; font-weight: 700; text-align: center;
 }
+.inline-list span { display: inline-block; width: 25%; font-size: 8pt; }
+.row .inline-list span { width: 33%; }
 .row .swatch { margin: 0 3pt 0 0; }
 .checklist { display: flex; }
 .question .literal { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }

@@ -2,6 +2,7 @@ import { listLatestResults } from '../../../domain/report/latestResults';
 import { listQuestions } from '../../../domain/report/reportContent';
 import { formatResultWithUnit } from '../../../domain/results/formatResultValue';
 import type { Result } from '../../../domain/results/result';
+import { joinDetails } from '../../../domain/text/joinDetails';
 import { getExpiryStatus } from '../../../domain/treatments/expiry';
 import type { Treatment } from '../../../domain/treatments/treatment';
 import { formatSchedule, formatTreatmentTitle } from '../../../i18n/formatTreatment';
@@ -12,7 +13,6 @@ import {
   formatRecordedTime,
   formatSampleContext,
   formatSeriousEvents,
-  joinParts,
 } from './formatting';
 import { renderHeading, renderRow } from './layout';
 import type { ReportContext } from './ReportContext';
@@ -60,12 +60,12 @@ export function renderSeriousEvents(context: ReportContext): HtmlValue {
   const rows = [...summary.seriousObservations].reverse().map((observation) => {
     const { occurredAt, severity, triggers, symptoms } = observation;
     const doses = formatLinkedDoses(context, observation);
-    const details = joinParts(
+    const details = joinDetails(
       triggers.length > 0 && `${labels.triggersLabel} ${triggers.join(', ')}`,
       doses && `${labels.takenLabel} ${doses}`,
     );
     const events = html`<span class="alert">${formatSeriousEvents(context, observation)}</span>`;
-    const description = joinParts(
+    const description = joinDetails(
       severity !== null && text.common.severityValue(severity),
       symptoms.join(', '),
     );
@@ -94,7 +94,7 @@ function renderMedicineRow(context: ReportContext, treatment: Treatment): Markup
     [
       html`<b><bdi>${formatTreatmentTitle(context, treatment)}</bdi></b>`,
       [
-        joinParts(isRescue && labels.rescue, formatSchedule(context, treatment)),
+        joinDetails(isRescue && labels.rescue, formatSchedule(context, treatment)),
         isExpired && html` · <span class="alert">${labels.expiredOn(formatDate(expiresOn))}</span>`,
       ],
       change

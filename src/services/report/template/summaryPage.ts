@@ -1,10 +1,11 @@
 import { differenceInYears } from 'date-fns/differenceInYears';
 import { MIN_SEVERE_SEVERITY } from '../../../domain/observations/severity';
 import type { Profile } from '../../../domain/profile/profile';
+import { joinDetails } from '../../../domain/text/joinDetails';
 import { toInstant } from '../../../domain/time/localDate';
 import { html, renderLiteralText, type HtmlValue, type Markup } from '../../pdf/html';
 import { renderDailyChart } from './dailyChartSvg';
-import { formatBirthDate, formatRange, joinParts } from './formatting';
+import { formatBirthDate, formatRange } from './formatting';
 import type { ReportContext } from './ReportContext';
 import {
   renderCurrentMedicines,
@@ -22,7 +23,7 @@ function renderIdentity(context: ReportContext, profile: Profile): Markup {
     <div class="name">
       <b><bdi>${fullName}</bdi></b>
     </div>
-    <div class="muted">${joinParts(formatBirthDate(context), age, sex && text.profile.sexes[sex])}</div>
+    <div class="muted">${joinDetails(formatBirthDate(context), age, sex && text.profile.sexes[sex])}</div>
     <div><b>${diagnosis && text.profile.diagnoses[diagnosis]}</b></div>
   </div>`;
 }
@@ -44,7 +45,7 @@ function renderAlerts({ text, content: { profile } }: ReportContext): Markup {
   const { fields, noneRecorded } = text.profile;
   const renderList = (label: string, items: readonly string[]): Markup =>
     html`<div>
-      <span class="alert">${label}</span>&ensp;${renderLiteralText(joinParts(...items) || noneRecorded)}
+      <span class="alert">${label}</span>&ensp;${renderLiteralText(joinDetails(...items) || noneRecorded)}
     </div>`;
   const medicinesToAvoid = profile?.medicinesToAvoid ?? [];
   return html`<div class="alerts">

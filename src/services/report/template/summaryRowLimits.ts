@@ -1,10 +1,10 @@
 import { listLatestResults } from '../../../domain/report/latestResults';
 import { listQuestions } from '../../../domain/report/reportContent';
+import { joinDetails } from '../../../domain/text/joinDetails';
 import { formatMedicineChange } from '../../../i18n/formatMedicineChange';
 import { formatSchedule, formatTreatmentTitle } from '../../../i18n/formatTreatment';
 import { getPageLayout } from '../../pdf/pageLayout';
 import { MAX_LEGEND_CHANGE_COUNT } from './dailyChartSvg';
-import { joinParts } from './formatting';
 import type { ReportContext } from './ReportContext';
 
 /** The number of rows that each shortened list of the summary page shows. */
@@ -43,16 +43,16 @@ function estimateRequiredHeight(context: ReportContext): number {
   const { content, summary, labels, text } = context;
   const alertLineCounts = (['allergies', 'medicinesToAvoid'] as const).map((field) =>
     countLines(
-      joinParts(text.profile.fields[field], ...(content.profile?.[field] ?? [])),
+      joinDetails(text.profile.fields[field], ...(content.profile?.[field] ?? [])),
       CHARACTERS_PER_LINE.alert,
     ),
   );
   const legendItems = summary.medicineChanges
     .slice(-MAX_LEGEND_CHANGE_COUNT)
-    .map((change) => joinParts(change.date, formatMedicineChange(context, change)));
-  const legendLineCount = countLines(joinParts(...legendItems), CHARACTERS_PER_LINE.legend);
+    .map((change) => joinDetails(change.date, formatMedicineChange(context, change)));
+  const legendLineCount = countLines(joinDetails(...legendItems), CHARACTERS_PER_LINE.legend);
   const medicineLineCounts = content.currentTreatments.map((treatment) => {
-    const schedule = joinParts(treatment.isRescue && labels.rescue, formatSchedule(context, treatment));
+    const schedule = joinDetails(treatment.isRescue && labels.rescue, formatSchedule(context, treatment));
     return Math.max(
       countLines(formatTreatmentTitle(context, treatment), CHARACTERS_PER_LINE.medicineTitle),
       countLines(schedule, CHARACTERS_PER_LINE.schedule),
