@@ -32,12 +32,6 @@ export function useToday(): LocalDate {
   return useClockValue(toLocalDate);
 }
 
-/** Returns the IANA name of the device's zone, and re-renders when it changes. */
-export function useTimeZone(): string {
-  const { clock } = useDevice();
-  return useClockValue(() => clock.getTimeZone());
-}
-
 /** Returns the device's UTC offset, and re-renders when it changes. A query that maps instants to days needs it in its key. */
 export function useTimeZoneOffset(): number {
   return useClockValue((currentTime) => currentTime.getTimezoneOffset());

@@ -1,3 +1,4 @@
+import { joinDetails } from '../domain/text/joinDetails';
 import { countDaysBetween, shiftDate, type LocalDate } from '../domain/time/localDate';
 import { findLastDoseDate } from '../domain/treatments/doseDates';
 import { getExpiryStatus } from '../domain/treatments/expiry';
@@ -71,9 +72,7 @@ export function formatRecurrence(localization: Localization, schedule: Schedule)
 /** Returns the recurrence, the times and the free text: "Daily · 08:00, 20:00 · before meals". */
 export function formatSchedule(localization: Localization, treatment: Treatment): string {
   const times = listDoseTimes(treatment).map(localization.formatTime).join(', ');
-  return [formatRecurrence(localization, treatment.schedule), times, treatment.frequency.trim()]
-    .filter((part) => part !== '')
-    .join(' · ');
+  return joinDetails(formatRecurrence(localization, treatment.schedule), times, treatment.frequency.trim());
 }
 
 /** Returns "Expires 3 Mar 2028", "Expires in 21 days" or "Expired: replace it". */
@@ -102,8 +101,7 @@ export function formatTreatmentChoice(
   const { frequency, expiresOn } = treatment;
   const expiryText =
     expiresOn && localization.text.medicines.expiry.onDate(localization.formatDate(expiresOn));
-  const distinction = frequency || expiryText;
-  return isUnique || !distinction ? title : `${title} · ${distinction}`;
+  return isUnique ? title : joinDetails(title, frequency || expiryText);
 }
 
 /** Returns "Starts 17 Jan 2027", "Since 1 Jan 2027" or "1 Jan 2027 – 10 Jan 2027". */

@@ -43,6 +43,7 @@ export function DoseList({
     <>
       <SectionHeader
         title={title}
+        info={hasScheduledDoses ? labels.info : undefined}
         caption={hasScheduledDoses ? labels.takenCount(takenCount, scheduledDoses.length) : undefined}
       />
       <RowGroup>

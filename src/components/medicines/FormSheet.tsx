@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLocalization } from '../../hooks/useLocalization';
 import { Button } from '../ui/Button';
@@ -26,15 +26,14 @@ export function FormSheet<Values extends FieldValues>({
   onClose,
   children,
 }: FormSheetProps<Values>): ReactElement {
-  const { save, discard } = useLocalization().text.common;
-  const requestConfirmation = useConfirm();
+  const { save } = useLocalization().text.common;
+  const confirmDiscard = useConfirmDiscard();
   const { showError } = useErrorToast();
   const { isDirty, isSubmitting } = form.formState;
   const submitForm = form.handleSubmit((values) => onSave(values).then(onClose, showError));
 
   async function confirmAndClose(): Promise<void> {
-    const { confirm: confirmLabel, cancel: cancelLabel, ...question } = discard;
-    if (await requestConfirmation({ ...question, confirmLabel, cancelLabel, isDestructive: true })) onClose();
+    if (await confirmDiscard()) onClose();
   }
 
   return (

@@ -3,17 +3,32 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { isTreatmentActive, sortTreatments } from '../../domain/treatments/treatment';
 import { useUpcomingDoseSources } from '../../hooks/medicines/useDoses';
+import { useAllTreatments } from '../../hooks/medicines/useTreatments';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ReminderStatusNotice } from '../reminders/ReminderStatusNotice';
 import { EmptyState } from '../ui/EmptyState';
+import type { LabeledAction } from '../ui/LabeledAction';
 import { QueryBoundary } from '../ui/QueryBoundary';
 import { RowGroup } from '../ui/RowGroup';
 import { ScreenBody } from '../ui/ScreenBody';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TodayDoses } from './TodayDoses';
 import { TreatmentRow } from './TreatmentRow';
+
+function NoMedicines({ addAction }: { addAction: LabeledAction }): ReactElement {
+  const labels = useLocalization().text.medicines.list;
+  const hasHistory = Boolean(useAllTreatments().data?.length);
+  return (
+    <EmptyState
+      icon={Pill}
+      title={hasHistory ? labels.noneActiveTitle : labels.emptyTitle}
+      message={labels.emptyMessage}
+      action={{ ...addAction, icon: Plus }}
+    />
+  );
+}
 
 export function MedicinesSection(): ReactElement {
   const labels = useLocalization().text.medicines.list;
@@ -30,12 +45,7 @@ export function MedicinesSection(): ReactElement {
       <QueryBoundary query={query}>
         {(sources) =>
           treatments.length === 0 ? (
-            <EmptyState
-              icon={Pill}
-              title={labels.emptyTitle}
-              message={labels.emptyMessage}
-              action={{ ...addAction, icon: Plus }}
-            />
+            <NoMedicines addAction={addAction} />
           ) : (
             <>
               <ReminderStatusNotice />

@@ -2,6 +2,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findNextDose } from '../../domain/doses/doseTiming';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { useUpcomingDoseSources } from '../../hooks/medicines/useDoses';
 import { useCurrentTime, useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -29,7 +30,7 @@ export function NextDoseTile(): ReactElement | null {
         variant="summary"
         icon={Pill}
         label={localization.text.medicines.doses.nextDose}
-        value={`${treatment.name} · ${dueText}`}
+        value={joinDetails(treatment.name, dueText)}
         onPress={() => navigation.navigate('Tabs', { screen: 'Health', params: { section: 'medicines' } })}
       />
     </View>

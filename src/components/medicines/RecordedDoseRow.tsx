@@ -1,9 +1,12 @@
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import type { RecordedDose } from '../../domain/doses/dayDoses';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatDoseStatus, formatRecordedDose } from '../../i18n/formatDoseRecord';
+import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { TreatmentIcon } from './TreatmentIcon';
 
 interface RecordedDoseRowProps {
   dose: RecordedDose;
@@ -14,7 +17,10 @@ export function RecordedDoseRow({ dose, onPress }: RecordedDoseRowProps): ReactE
   const localization = useLocalization();
   return (
     <ListRow
-      leading={<TreatmentIcon treatment={dose.treatment} />}
+      leading={
+        <Icon icon={dose.record.status === 'taken' ? Check : SkipForward} color="primaryText" size={26} />
+      }
+      trailing={<Icon icon={Pencil} color="onSurfaceVariant" />}
       title={formatRecordedDose(localization, dose)}
       subtitle={formatDoseStatus(localization, dose.record)}
       onPress={onPress}

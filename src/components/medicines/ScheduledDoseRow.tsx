@@ -1,9 +1,10 @@
-import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Pencil from 'lucide-react-native/icons/pencil';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import type { RecordedDose, ScheduledDose } from '../../domain/doses/dayDoses';
 import type { DoseStatus } from '../../domain/doses/doseRecord';
+import { joinDetails } from '../../domain/text/joinDetails';
 import type { DoseActions } from '../../hooks/medicines/useDoseActions';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatDoseStatus, formatRecordedDose } from '../../i18n/formatDoseRecord';
@@ -32,14 +33,14 @@ export function ScheduledDoseRow({
     ? formatRecordedDose(localization, { treatment, record })
     : formatTreatmentTitle(localization, treatment);
   const timeText = time === null ? undefined : localization.formatTime(time);
-  const instructions = [time === null && labels.anyTime, treatment.frequency].filter(Boolean).join(' · ');
+  const instructions = joinDetails(time === null && labels.anyTime, treatment.frequency);
   const doseName = joinLabels(title, timeText);
   const recordStatus = (status: DoseStatus): void =>
     recordDose({ treatmentId: treatment.id, date, time, status });
 
-  function getButtonProps(): Parameters<typeof IconButton>[0] {
+  function getButtonProps(): ComponentProps<typeof IconButton> {
     if (record === null) {
-      return { icon: CircleSlash, label: labels.skipDose(doseName), onPress: () => recordStatus('skipped') };
+      return { icon: SkipForward, label: labels.skipDose(doseName), onPress: () => recordStatus('skipped') };
     }
     return isTaken
       ? { icon: Pencil, label: labels.editDose(doseName), onPress: () => onEdit({ treatment, record }) }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { DoseSources } from '../../domain/doses/dayDoses';
 import { findNextOpenDoseDate } from '../../domain/doses/doseTiming';
+import { joinDetails } from '../../domain/text/joinDetails';
 import type { LocalDate } from '../../domain/time/localDate';
 import type { Treatment } from '../../domain/treatments/treatment';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -28,14 +29,12 @@ export function TreatmentRow({ treatment, sources, today }: TreatmentRowProps): 
     hasStarted && schedule.type === 'interval' && findNextOpenDoseDate(treatment, sources, today);
 
   const title = formatTreatmentTitle(localization, treatment);
-  const subtitle = [
+  const subtitle = joinDetails(
     !hasStarted && labels.starts(formatDate(startDate)),
     formatSchedule(localization, treatment),
     nextDate && nextDate > today && labels.next(formatDate(nextDate, 'dayMonth')),
     expiresOn && formatExpiry(localization, expiresOn, today),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   return (
     <ListRow
       leading={<TreatmentIcon treatment={treatment} />}

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTimeZone, useToday } from '../useCurrentTime';
+import { useTimeZoneOffset, useToday } from '../useCurrentTime';
 import { useDevice } from '../useDevice';
 import { useLocalization } from '../useLocalization';
 import { useToast } from '../useToast';
@@ -12,7 +12,7 @@ export function useReminderSynchronization(): void {
   const { showToast } = useToast();
   const status = useReminderStatus();
   const synchronizeReminders = useSynchronizeReminders();
-  const dayAndZone = `${useToday()} ${useTimeZone()}`;
+  const dayAndZone = `${useToday()} ${useTimeZoneOffset()}`;
   const synchronizedDayAndZoneRef = useRef(dayAndZone);
 
   useEffect(() => {

@@ -28,11 +28,6 @@ export function DoseLogScreen(): ReactElement {
       title={labels.logTitle}
       subHeader={
         <View style={styles.dayControls}>
-          <IconButton
-            icon={ChevronLeft}
-            label={labels.previousDay}
-            onPress={() => setDate(shiftDate(date, -1))}
-          />
           <View style={styles.dateField}>
             <DateField
               label={text.common.date}
@@ -42,6 +37,11 @@ export function DoseLogScreen(): ReactElement {
               onChange={setDate}
             />
           </View>
+          <IconButton
+            icon={ChevronLeft}
+            label={labels.previousDay}
+            onPress={() => setDate(shiftDate(date, -1))}
+          />
           <IconButton
             icon={ChevronRight}
             label={labels.nextDay}

@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
+import { RecordFallbackScreen } from '../../components/care/RecordFallbackScreen';
 import { DeleteTreatmentButton } from '../../components/medicines/DeleteTreatmentButton';
-import { MissingTreatment } from '../../components/medicines/MissingTreatment';
 import { TreatmentActions } from '../../components/medicines/TreatmentActions';
 import { TreatmentChain } from '../../components/medicines/TreatmentChain';
 import { TreatmentDoses } from '../../components/medicines/TreatmentDoses';
@@ -12,7 +12,6 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
-import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { StackScreen } from '../../components/ui/StackScreen';
 import {
@@ -41,13 +40,8 @@ export function TreatmentDetailScreen({
   const detail = query.data;
   const title = medicines.detail.title;
 
-  if (!detail) {
-    return (
-      <StackScreen title={title}>
-        <QueryBoundary query={query}>{() => <MissingTreatment />}</QueryBoundary>
-      </StackScreen>
-    );
-  }
+  if (!detail)
+    return <RecordFallbackScreen title={title} missingTitle={medicines.detail.missingTitle} query={query} />;
 
   const { treatment, chain, doseRecordCount } = detail;
   const isCurrent = isTreatmentCurrent(treatment, today);

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { RecordFallbackScreen } from '../../components/care/RecordFallbackScreen';
 import { TreatmentForm } from '../../components/medicines/editor/TreatmentForm';
-import { MissingTreatment } from '../../components/medicines/MissingTreatment';
-import { QueryBoundary } from '../../components/ui/QueryBoundary';
-import { StackScreen } from '../../components/ui/StackScreen';
 import { isTreatmentCurrent, type Treatment } from '../../domain/treatments/treatment';
 import { createBlankTreatment, createRestartedTreatment } from '../../domain/treatments/treatmentForm';
 import { useTreatment } from '../../hooks/medicines/useTreatments';
@@ -16,7 +14,7 @@ export function TreatmentEditorScreen({
   navigation,
 }: StackRouteProps<'TreatmentEditor'>): ReactElement {
   const { treatmentId, isRestart = false } = route.params ?? {};
-  const labels = useLocalization().text.medicines.editor;
+  const { editor: labels, detail } = useLocalization().text.medicines;
   const today = useToday();
   const query = useTreatment(treatmentId);
   const [newId] = useState(createId);
@@ -40,13 +38,8 @@ export function TreatmentEditorScreen({
   if (treatmentId === undefined) return renderForm(labels.newTitle, createBlankTreatment(newId, today));
 
   const title = isRestart ? labels.restartTitle : labels.editTitle;
-  if (!query.data) {
-    return (
-      <StackScreen title={title} leading="close">
-        <QueryBoundary query={query}>{() => <MissingTreatment />}</QueryBoundary>
-      </StackScreen>
-    );
-  }
+  if (!query.data)
+    return <RecordFallbackScreen title={title} missingTitle={detail.missingTitle} query={query} />;
   if (!isRestart) return renderForm(title, query.data);
   return renderForm(title, createRestartedTreatment(newId, query.data, today), () =>
     navigation.popTo('TreatmentDetail', { treatmentId: newId }),

@@ -3,6 +3,7 @@ import { getLocalStart } from '../../domain/appointments/appointmentTime';
 import type { Doctor } from '../../domain/doctors/doctor';
 import type { DoseSubject, Reminder, ReminderSubject } from '../../domain/reminders/reminder';
 import { getReminderTarget, type ReminderTarget } from '../../domain/reminders/reminderTarget';
+import { joinDetails } from '../../domain/text/joinDetails';
 import type { Localization } from '../../i18n/createLocalization';
 import { formatCompactTreatmentTitle } from '../../i18n/formatTreatment';
 import type { NotificationRequest } from '../../platform/Scheduler';
@@ -16,21 +17,17 @@ export interface TextContext {
 
 type NotificationText = Pick<NotificationRequest, 'title' | 'body'>;
 
-function joinParts(parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 function formatDoseText({ treatments, date }: DoseSubject, context: TextContext): NotificationText {
   const { localization, shouldHideDetails } = context;
   const labels = localization.text.reminders.notification;
   const isShared = treatments.length > 1;
   const repeatingNote = date === null && labels.skipIfTaken;
   if (shouldHideDetails) {
-    return { title: isShared ? labels.hiddenDoses : labels.hiddenDose, body: joinParts([repeatingNote]) };
+    return { title: isShared ? labels.hiddenDoses : labels.hiddenDose, body: joinDetails(repeatingNote) };
   }
   const names = treatments.map((treatment) => formatCompactTreatmentTitle(localization, treatment));
   const instructions = !isShared && treatments[0]?.frequency;
-  return { title: labels.dose(names.join(', ')), body: joinParts([instructions, repeatingNote]) };
+  return { title: labels.dose(names.join(', ')), body: joinDetails(instructions, repeatingNote) };
 }
 
 function formatAppointmentText(appointment: Appointment, context: TextContext): NotificationText {
@@ -43,7 +40,7 @@ function formatAppointmentText(appointment: Appointment, context: TextContext): 
   const doctor = context.doctors.find(({ id }) => id === appointment.doctorId);
   return {
     title: doctor ? labels.appointmentWith(doctor.name) : labels.appointment,
-    body: joinParts([when, appointment.title, appointment.place]),
+    body: joinDetails(when, appointment.title, appointment.place),
   };
 }
 

@@ -7,7 +7,6 @@ import type { LocalTime } from '../../../domain/time/localDate';
 import type { TreatmentFormValues } from '../../../domain/treatments/treatmentForm';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { Chip } from '../../ui/Chip';
-import { ChipGroup } from '../../ui/ChipGroup';
 import { Field } from '../../ui/fields/Field';
 import { TimePrompt } from '../../ui/fields/TimePrompt';
 import { Icon } from '../../ui/Icon';
@@ -15,6 +14,7 @@ import { IconButton } from '../../ui/IconButton';
 import { joinLabels } from '../../ui/joinLabels';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
+import { TileRow } from '../../ui/TileRow';
 
 const TIME_PRESETS = [
   ['08:00'],
@@ -36,17 +36,21 @@ export function ReminderTimesField(): ReactElement {
   }
 
   return (
-    <Field label={labels.reminderTimes} caption={text.common.optional}>
+    <Field
+      label={labels.reminderTimes}
+      caption={times.length === 0 ? labels.presetsCaption : labels.timesPerDay(times.length)}
+    >
       {times.length === 0 && (
-        <ChipGroup accessibilityLabel={labels.reminderTimes}>
+        <TileRow minTileWidth={56}>
           {TIME_PRESETS.map((preset) => (
             <Chip
               key={preset.length}
-              label={labels.timesPerDay(preset.length)}
+              label={labels.timeCount(preset.length)}
+              accessibilityLabel={labels.timesPerDay(preset.length)}
               onPress={() => field.onChange(preset)}
             />
           ))}
-        </ChipGroup>
+        </TileRow>
       )}
       <RowGroup>
         {times.map((time) => (
