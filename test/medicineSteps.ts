@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { doseRecordTable } from '../src/data/repositories/doseRecordRepository';
 import type { DoseRecord } from '../src/domain/doses/doseRecord';
 import type { LocalTime } from '../src/domain/time/localDate';
@@ -41,8 +41,11 @@ export async function returnToForeground({ appLifecycle }: TestDevice): Promise<
   await act(async () => appLifecycle.emitStatus('active'));
 }
 
+/** Runs inside `waitFor`, because the app keeps rendering while the second connection opens. */
 export function listDoseRecords(device: TestDevice): Promise<DoseRecord[]> {
-  return withServices(device, ({ database }) =>
-    database.runRead((sql) => doseRecordTable.selectRecords(sql)),
+  return waitFor(
+    () =>
+      withServices(device, ({ database }) => database.runRead((sql) => doseRecordTable.selectRecords(sql))),
+    { timeout: 10_000 },
   );
 }

@@ -8,8 +8,8 @@ import type { Treatment } from '../../domain/treatments/treatment';
 import { useDoseRecordForm } from '../../hooks/medicines/useDoseRecordForm';
 import { useCurrentTime, useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useNewId } from '../../hooks/useNewId';
 import { formatTreatmentChoice } from '../../i18n/formatTreatment';
-import { createId } from '../../services/createId';
 import { ChoiceField } from '../ui/fields/ChoiceField';
 import { FormDateTimeField } from '../ui/fields/formFields';
 import { DoseFields } from './DoseFields';
@@ -27,14 +27,11 @@ export function LogDoseSheet({ treatments, date, onClose }: LogDoseSheetProps): 
   const localization = useLocalization();
   const currentTime = useCurrentTime();
   const today = useToday();
+  const recordId = useNewId();
   const [initialRecord] = useState(() => {
     const takenAt = toTimestamp(date === today ? currentTime : toInstant(date, toLocalTime(currentTime)));
     const onlyTreatment = treatments.length === 1 ? treatments[0] : undefined;
-    return createUnscheduledDose(
-      createId(),
-      onlyTreatment ?? { id: '', dose: null, doseUnit: 'mg' },
-      takenAt,
-    );
+    return createUnscheduledDose(recordId, onlyTreatment ?? { id: '', dose: null, doseUnit: 'mg' }, takenAt);
   });
   const { form, saveValues } = useDoseRecordForm(initialRecord);
   const selectedId = useWatch({ control: form.control, name: 'treatmentId' });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { RecordFallbackScreen } from '../../components/care/RecordFallbackScreen';
 import { TreatmentForm } from '../../components/medicines/editor/TreatmentForm';
 import { isTreatmentCurrent, type Treatment } from '../../domain/treatments/treatment';
@@ -6,8 +6,8 @@ import { createBlankTreatment, createRestartedTreatment } from '../../domain/tre
 import { useTreatment } from '../../hooks/medicines/useTreatments';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useNewId } from '../../hooks/useNewId';
 import type { StackRouteProps } from '../../navigation/routes';
-import { createId } from '../../services/createId';
 
 export function TreatmentEditorScreen({
   route,
@@ -17,7 +17,7 @@ export function TreatmentEditorScreen({
   const { editor: labels, detail } = useLocalization().text.medicines;
   const today = useToday();
   const query = useTreatment(treatmentId);
-  const [newId] = useState(createId);
+  const newId = useNewId();
 
   function renderForm(
     title: string,

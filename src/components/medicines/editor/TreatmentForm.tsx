@@ -25,7 +25,6 @@ import { ScheduleFields } from './ScheduleFields';
 
 interface TreatmentFormProps {
   title: string;
-  /** Its id is the one saved, so that a repeated Save writes one record. */
   initialTreatment: Treatment;
   /** Points to Change dose once the dose is edited. */
   canChangeDose: boolean;

@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { buildDoseRecord, buildTreatment } from '../../../../test/builders';
+import { buildDoseRecord, buildObservation, buildTreatment } from '../../../../test/builders';
 import {
   createDeviceWithPermission,
   enterText,
@@ -113,7 +113,7 @@ it('refuses a dose taken in the future', async () => {
 });
 
 it('shows the next dose in the Journal', async () => {
-  await renderApp({ records: { treatments: [treatment] } });
+  await renderApp({ records: { treatments: [treatment], observations: [buildObservation()] } });
 
   expect(await screen.findByRole('button', { name: 'Next dose, Cetirizine · 23:50' })).toBeOnTheScreen();
 });
