@@ -3,6 +3,7 @@ import type { PreviewUser } from '../support/PreviewUser';
 import type { ScreenState } from '../support/screenStates';
 
 const SAMPLE_PHOTO = 'assets/images/icon.png';
+const AUTOSAVE_WAIT_MS = 1_500;
 
 function openEditor(user: PreviewUser, { journal }: Dictionary): Promise<void> {
   return user.pressButton(new RegExp(`^(${journal.list.add}|${journal.list.addFirst})$`));
@@ -25,6 +26,16 @@ async function openFrequentSymptoms(user: PreviewUser, text: Dictionary): Promis
 async function searchJournal(user: PreviewUser, { journal }: Dictionary, query: string): Promise<void> {
   await user.pressButton(journal.list.search);
   await user.page.getByRole('searchbox').fill(query);
+}
+
+/** Needs the persistent storage, which an empty scenario selects. */
+async function interruptEditor(user: PreviewUser, text: Dictionary): Promise<void> {
+  await openEditor(user, text);
+  await user.fillField(text.journal.editor.typeSymptom, 'Flushing');
+  await user.pressControl('radio', text.common.severityValue(6));
+  await user.page.waitForTimeout(AUTOSAVE_WAIT_MS);
+  await user.page.reload();
+  await user.revealText(text.journal.draft.title);
 }
 
 export const screenStates: ScreenState[] = [
@@ -82,6 +93,15 @@ export const screenStates: ScreenState[] = [
       await openEditor(user, text);
       await user.pressButton(text.journal.photo.take);
       await user.revealText(text.common.openSettings);
+    },
+  },
+  { name: 'draft-notice', scenario: '', steps: interruptEditor },
+  {
+    name: 'draft-prompt',
+    scenario: '',
+    async steps(user, text) {
+      await interruptEditor(user, text);
+      await openEditor(user, text);
     },
   },
   {

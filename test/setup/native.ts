@@ -12,7 +12,13 @@ jest.mock(
 );
 
 // A query can finish between two awaited steps of a test, where React expects updates inside act().
+// Inside waitFor, which turns the flag off, act() keeps the commit from slipping past the wait's end.
 notifyManager.setNotifyFunction((notifyObserver) => {
-  if (Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT')) act(() => void notifyObserver());
-  else notifyObserver();
+  const isActEnvironment: unknown = Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT');
+  Reflect.set(globalThis, 'IS_REACT_ACT_ENVIRONMENT', true);
+  try {
+    act(() => void notifyObserver());
+  } finally {
+    Reflect.set(globalThis, 'IS_REACT_ACT_ENVIRONMENT', isActEnvironment);
+  }
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { countDaysBetween, type LocalDate } from '../../domain/time/localDate';
+import { countDaysBetween, isSameYear, type LocalDate } from '../../domain/time/localDate';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatRelativeDate } from '../../i18n/formatRelativeDate';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -10,10 +10,7 @@ const DAYS_PER_WEEK = 7;
 export function DayHeader({ date, today }: { date: LocalDate; today: LocalDate }): ReactElement {
   const localization = useLocalization();
   const isRecent = Math.abs(countDaysBetween(date, today)) < DAYS_PER_WEEK;
-  const dateText = localization.formatDate(
-    date,
-    date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'medium',
-  );
+  const dateText = localization.formatDate(date, isSameYear(date, today) ? 'dayMonth' : 'medium');
   const dayName = formatRelativeDate(localization, date, today, 'weekday');
   // French weekday names are lower case.
   const dayTitle = dayName.charAt(0).toUpperCase() + dayName.slice(1);

@@ -8,6 +8,7 @@ import { findMatchingLabels } from '../../domain/observations/labelSuggestions';
 import { includesLabel } from '../../domain/text/labels';
 import { useDeleteFrequentSymptom, useSaveFrequentSymptom } from '../../hooks/journal/useFrequentSymptoms';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToast } from '../../hooks/useToast';
@@ -36,6 +37,7 @@ export function FrequentSymptomSheet({
   const { showToast } = useToast();
   const { showError } = useErrorToast();
   const requestConfirmation = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const save = useSaveFrequentSymptom();
   const deletion = useDeleteFrequentSymptom();
   const initialLabel = symptom?.label ?? '';
@@ -84,9 +86,7 @@ export function FrequentSymptomSheet({
   }
 
   async function handleClose(): Promise<void> {
-    const { title, message, confirm, cancel } = common.discard;
-    const options = { title, message, confirmLabel: confirm, cancelLabel: cancel, isDestructive: true };
-    if (label.trim() === initialLabel || (await requestConfirmation(options))) onClose();
+    if (label.trim() === initialLabel || (await confirmDiscard())) onClose();
   }
 
   return (

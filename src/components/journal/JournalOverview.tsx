@@ -9,6 +9,7 @@ import { formatObservationTitle } from '../../i18n/formatObservation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SPACING } from '../../theme/metrics';
 import { NextVisitTile } from '../care/NextVisitTile';
+import { NextDoseTile } from '../medicines/NextDoseTile';
 import { RecentDaysCard } from '../trends/RecentDaysCard';
 import { Notice } from '../ui/Notice';
 
@@ -39,6 +40,7 @@ export function JournalOverview(): ReactElement {
       <DraftNotice />
       <RecentDaysCard />
       <View style={[styles.tiles, !hasLargeText && styles.tileRow]}>
+        <NextDoseTile />
         <NextVisitTile />
       </View>
     </View>

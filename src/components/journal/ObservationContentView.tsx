@@ -5,6 +5,7 @@ import { getRecordedDate, getRecordedTime } from '../../domain/time/timestamp';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { ObservationWithPhotos } from '../../services/observations/observationService';
 import { SPACING } from '../../theme/metrics';
+import { ObservationDoses } from '../medicines/ObservationDoses';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
@@ -56,6 +57,7 @@ export function ObservationContentView({ observation, photos }: ObservationWithP
           <PhotoGrid photos={photos} />
         </>
       )}
+      <ObservationDoses observationId={observation.id} />
       {notes !== '' && (
         <>
           <SectionHeader title={text.common.notes} />

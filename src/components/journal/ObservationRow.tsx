@@ -2,6 +2,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import type { ObservationContent } from '../../domain/observations/observationForm';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { getRecordedDate, getRecordedTime } from '../../domain/time/timestamp';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -54,7 +55,7 @@ export function ObservationRow({
   return (
     <ListRow
       title={title}
-      subtitle={[hasDate && date, time, context].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(hasDate && date, time, context)}
       numberOfLines={hasLargeText ? 3 : 1}
       accessibilityLabel={accessibilityLabel}
       isSelected={isSelected}

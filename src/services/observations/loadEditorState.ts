@@ -12,6 +12,7 @@ import { deduplicateLabels } from '../../domain/text/labels';
 import type { LocalDate } from '../../domain/time/localDate';
 import type { SqlExecutor } from '../../platform/DatabaseDriver';
 import { createId } from '../createId';
+import { readObservationTreatmentIds } from '../doses/observationDoses';
 import type { Services } from '../Services';
 import { loadDraft } from './draftService';
 import { findObservationWithPhotos } from './observationService';
@@ -59,7 +60,12 @@ async function readLabelSources(sql: SqlExecutor): Promise<LabelSources> {
 async function readSavedEntry(sql: SqlExecutor, observationId: string): Promise<EditorEntry | null> {
   const saved = await findObservationWithPhotos(sql, observationId);
   if (!saved) return null;
-  return { observationId, values: toFormValues(saved.observation, saved.photos, []), isSaved: true };
+  const treatmentIds = await readObservationTreatmentIds(sql, observationId);
+  return {
+    observationId,
+    values: toFormValues(saved.observation, saved.photos, treatmentIds),
+    isSaved: true,
+  };
 }
 
 function createEntry({ date, symptoms }: EditorRequest, currentTime: Date): EditorEntry {

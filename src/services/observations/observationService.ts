@@ -6,6 +6,7 @@ import { observationSchema, type Observation } from '../../domain/observations/o
 import { toObservationContent, type ObservationDraft } from '../../domain/observations/observationForm';
 import { toTimestamp } from '../../domain/time/timestamp';
 import type { SqlExecutor } from '../../platform/DatabaseDriver';
+import { saveObservationDoses } from '../doses/observationDoses';
 import { deleteAttachmentRecords, removePendingFiles } from '../files/pendingFiles';
 import type { Services } from '../Services';
 import { replaceDraft } from './draftService';
@@ -40,6 +41,12 @@ export async function saveObservation(
     const removedPhotos = previous?.photos.filter(({ id }) => !observation.attachmentIds.includes(id)) ?? [];
 
     await observationTable.saveRecord(sql, observation);
+    await saveObservationDoses(sql, {
+      observationId,
+      occurredAt: observation.occurredAt,
+      previousOccurredAt: previous?.observation.occurredAt ?? null,
+      treatmentIds: values.treatmentIds,
+    });
     await attachmentTable.saveRecords(sql, values.photos);
     await deletePendingPaths(
       sql,

@@ -1,8 +1,10 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, useState, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
 import { useObservationEditor } from '../../../hooks/journal/useObservationEditor';
 import { useLocalization } from '../../../hooks/useLocalization';
 import type { EditorEntry, LabelSources } from '../../../services/observations/loadEditorState';
+import { MedicinesTakenField } from '../../medicines/MedicinesTakenField';
 import { FormScreen } from '../../ui/FormScreen';
 import { IconButton } from '../../ui/IconButton';
 import { MoreDetailsSection } from './MoreDetailsSection';
@@ -24,6 +26,11 @@ const ObservationFields = memo(function ObservationFields({
       <SymptomsField control={control} labelSources={labelSources} />
       <SeverityField control={control} />
       <MoodField control={control} />
+      <Controller
+        control={control}
+        name="treatmentIds"
+        render={({ field }) => <MedicinesTakenField value={field.value} onChange={field.onChange} />}
+      />
       <PhotosField {...photosProps} />
       <NotesField control={control} />
       <MoreDetailsSection control={control} labelSources={labelSources} />

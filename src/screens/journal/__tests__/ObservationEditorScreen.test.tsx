@@ -1,5 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildFrequentSymptom, buildObservation, buildProfile } from '../../../../test/builders';
+import {
+  buildFrequentSymptom,
+  buildObservation,
+  buildProfile,
+  buildTreatment,
+} from '../../../../test/builders';
 import {
   answerDialog,
   enterText,
@@ -75,6 +80,20 @@ describe('the observation editor', () => {
 
     const [firstChip] = await screen.findAllByRole('checkbox');
     expect(firstChip).toHaveAccessibleName('Hives');
+  });
+
+  it('records a medicine taken, and has it selected at the next edit', async () => {
+    await renderApp({ records: { treatments: [buildTreatment({ schedule: { type: 'asNeeded' } })] } });
+    await openEditor();
+    await pressControl('Flushing', 'checkbox');
+
+    await pressControl(/^Cetirizine/, 'checkbox');
+    await saveAndClose();
+    await pressControl(/^Flushing, /);
+    await screen.findByRole('heading', { name: 'Medicines taken' });
+    await pressControl('Edit');
+
+    expect(await screen.findByRole('checkbox', { name: /^Cetirizine/ })).toBeChecked();
   });
 
   it('refuses a time more than 5 minutes ahead', async () => {
