@@ -4,10 +4,12 @@ import FolderDown from 'lucide-react-native/icons/folder-down';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useBackupDelivery } from '../../hooks/backup/useExport';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatByteCount } from '../../i18n/formatBackupProblem';
 import type { ExportedBackup } from '../../services/backup/exportBackup';
+import { SPACING } from '../../theme/metrics';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
@@ -50,14 +52,12 @@ export function DeliveryStep({ backup, onDone }: DeliveryStepProps): ReactElemen
 
   const footer = (
     <>
-      {nextPart ? (
+      {nextPart && (
         <Button
           icon={Share}
           label={isSplit ? labels.sharePart(nextPartIndex + 1) : common.share}
           onPress={() => delivery.sharePart(nextPart.path)}
         />
-      ) : (
-        <Button icon={Check} label={labels.confirm} onPress={delivery.confirmSaved} />
       )}
       <Button
         variant="secondary"
@@ -87,7 +87,16 @@ export function DeliveryStep({ backup, onDone }: DeliveryStepProps): ReactElemen
           message={labels.readyMessage(parts.length)}
         />
       ) : (
-        <StepHeader icon={Share} title={labels.confirmTitle(parts.length)} message={labels.confirmMessage} />
+        // The answer is away from the Share button, so that a repeated tap cannot give it.
+        <StepHeader icon={Share} title={labels.confirmTitle(parts.length)} message={labels.confirmMessage}>
+          <Button
+            isCompact
+            icon={Check}
+            label={labels.confirm}
+            onPress={delivery.confirmSaved}
+            style={styles.confirmButton}
+          />
+        </StepHeader>
       )}
       <OmissionNotice omissions={backup.omissions} />
       <RowGroup>
@@ -96,7 +105,7 @@ export function DeliveryStep({ backup, onDone }: DeliveryStepProps): ReactElemen
             key={path}
             leading={<IconTile icon={FileArchive} />}
             title={isSplit ? labels.partName(partIndex + 1, parts.length) : labels.fileName}
-            subtitle={`${formatByteCount(localization, sizeBytes)} · ${path.slice(path.lastIndexOf('/') + 1)}`}
+            subtitle={`${path.slice(path.lastIndexOf('/') + 1)}\n${formatByteCount(localization, sizeBytes)}`}
             actions={
               delivery.offeredPaths.includes(path) && (
                 <IconButton
@@ -114,3 +123,7 @@ export function DeliveryStep({ backup, onDone }: DeliveryStepProps): ReactElemen
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  confirmButton: { marginTop: SPACING.sm },
+});

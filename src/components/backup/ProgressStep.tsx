@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocalization } from '../../hooks/useLocalization';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ProgressBar } from '../ui/ProgressBar';
 import { StackScreen } from '../ui/StackScreen';
@@ -26,12 +27,12 @@ export function ProgressStep({ screenTitle, icon, title, task }: ProgressStepPro
       footer={<Button variant="secondary" label={common.cancel} onPress={task.cancelTask} />}
     >
       <EmptyState icon={icon} title={title} message={backup.keepOpen}>
-        <View style={styles.progress}>
+        <Card style={styles.progress}>
           <ProgressBar progress={task.progress} label={title} />
           <AppText variant="label" color="onSurfaceVariant" align="center" isTabular aria-hidden>
             {backup.percentage(Math.round(task.progress * 100))}
           </AppText>
-        </View>
+        </Card>
       </EmptyState>
     </StackScreen>
   );

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme/metrics';
@@ -13,10 +13,11 @@ interface StepHeaderProps {
   iconColor?: ColorToken;
   title: string;
   message: string | null;
+  children?: ReactNode;
 }
 
 /** The first card of a step of export or import. It is announced, since steps change within one screen. */
-export function StepHeader({ icon, iconColor, title, message }: StepHeaderProps): ReactElement {
+export function StepHeader({ icon, iconColor, title, message, children }: StepHeaderProps): ReactElement {
   useAnnouncement(title);
   return (
     <Card style={styles.card}>
@@ -30,6 +31,7 @@ export function StepHeader({ icon, iconColor, title, message }: StepHeaderProps)
             {message}
           </AppText>
         )}
+        {children}
       </View>
     </Card>
   );

@@ -1,0 +1,46 @@
+import { FakeLocaleSource } from '../../../test/fakes/FakeLocaleSource';
+import { BackupError } from '../../domain/backup/BackupError';
+import { LANGUAGES } from '../../domain/settings/settings';
+import { createLocalization } from '../createLocalization';
+import { formatByteCount, formatImportProblem, formatRecordReference } from '../formatBackupProblem';
+
+const locale = new FakeLocaleSource().getLocale();
+const localization = createLocalization('en', locale);
+const record = { kind: 'observations', recordNumber: 12, label: '2027-01-10' };
+
+const PROBLEMS = [
+  ...[
+    'notABackup',
+    'empty',
+    'truncated',
+    'damaged',
+    'newerSchema',
+    'tooLarge',
+    'limitExceeded',
+    'mixedBackups',
+    'unreadable',
+  ].map((type) => ({ type })),
+  ...['invalidRecord', 'missingAttachment', 'damagedAttachment'].map((type) => ({ type, record })),
+  { type: 'notEnoughSpace', missingByteCount: 1 },
+  { type: 'missingParts', partNumbers: [2], partCount: 2 },
+];
+
+it.each(LANGUAGES)('gives each refusal its own title in %s', (language) => {
+  const titles = PROBLEMS.map(
+    (problem) =>
+      formatImportProblem(createLocalization(language, locale), new BackupError(problem, '')).title,
+  );
+
+  expect(new Set(titles).size).toBe(PROBLEMS.length);
+});
+
+it('names a record by its kind, number and date', () => {
+  expect(formatRecordReference(localization, record)).toBe('Observation no. 12 (10 Jan 2027)');
+});
+
+it.each([
+  [1, '1 kB'],
+  [1_610_000, '1.7 MB'],
+])('rounds %i bytes up to %s', (byteCount, expectedText) => {
+  expect(formatByteCount(localization, byteCount)).toBe(expectedText);
+});
