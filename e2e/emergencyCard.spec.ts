@@ -61,7 +61,7 @@ async function printCard(card: EmergencyCard, localeTag: keyof typeof LOCALES = 
   const { html } = renderEmergencyCard(createLocalization('system', LOCALES[localeTag]), card);
   const pdf = await printHtmlToPdf(html);
   await writeFile(test.info().outputPath('card.pdf'), pdf);
-  return readPdfPages(pdf);
+  return (await readPdfPages(pdf)).map(({ text }) => text);
 }
 
 /** Returns the names that are not on both the sheet and the cut-out. */
@@ -82,7 +82,7 @@ test('prints the sample card on one page from the app', async ({ page }) => {
 
   expect(pages).toHaveLength(1);
   for (const expectedText of ['Systemic mastocytosis', 'Wasp venom', '28.4 µg/L', '+44 20 7946 0123']) {
-    expect(pages[0]).toContain(expectedText);
+    expect(pages[0]?.text).toContain(expectedText);
   }
 });
 

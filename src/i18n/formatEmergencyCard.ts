@@ -3,6 +3,7 @@ import { formatPhoneNumber } from '../domain/phone/phoneNumber';
 import type { ProfileFields } from '../domain/profile/profile';
 import { formatResultWithUnit } from '../domain/results/formatResultValue';
 import type { Result } from '../domain/results/result';
+import { joinDetails } from '../domain/text/joinDetails';
 import type { LocalDate } from '../domain/time/localDate';
 import { getExpiryStatus } from '../domain/treatments/expiry';
 import type { Treatment } from '../domain/treatments/treatment';
@@ -48,13 +49,10 @@ export interface EmergencyCardText {
   diagnosis: string;
   diagnosisDetails: string;
   fullName: string;
-  identityDetails: string;
+  /** Birth and sex, then blood group and weight. */
+  identityLines: string[];
   /** Only the sections that have an entry. */
   sections: CardSection[];
-}
-
-export function joinCardParts(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 function formatDiagnosis(
@@ -68,15 +66,13 @@ function formatDiagnosis(
   return { diagnosis: text.profile.diagnoses[diagnosis], diagnosisDetails };
 }
 
-function formatIdentityDetails(localization: Localization, profile: ProfileFields): string {
+function formatIdentityLines(localization: Localization, profile: ProfileFields): string[] {
   const { text } = localization;
   const { birthDate, sex, bloodGroup, weightKg } = formatProfileValues(localization, profile);
-  return joinCardParts(
-    birthDate && text.emergency.born(birthDate),
-    sex,
-    bloodGroup && `${text.profile.fields.bloodGroup}\u00a0${bloodGroup}`,
-    weightKg,
-  );
+  return [
+    joinDetails(birthDate && text.emergency.born(birthDate), sex),
+    joinDetails(bloodGroup && `${text.profile.fields.bloodGroup} ${bloodGroup}`, weightKg),
+  ].filter((line) => line !== '');
 }
 
 /** The expiry is always a date, because the printed card is read on a later day. */
@@ -137,7 +133,7 @@ export function formatEmergencyCard(localization: Localization, card: EmergencyC
   return {
     ...formatDiagnosis(localization, profile),
     fullName: profile.fullName ?? '',
-    identityDetails: formatIdentityDetails(localization, profile),
+    identityLines: formatIdentityLines(localization, profile),
     sections: SECTION_IDS.filter((id) => entries[id].length > 0).map((id) => ({
       id,
       title: titles[id],

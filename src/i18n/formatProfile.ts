@@ -1,5 +1,6 @@
 import { formatPhoneNumber } from '../domain/phone/phoneNumber';
 import type { ProfileFields } from '../domain/profile/profile';
+import { joinDetails } from '../domain/text/joinDetails';
 import type { Localization } from './createLocalization';
 
 type ProfileValues = {
@@ -12,9 +13,8 @@ export function formatProfileValues(
   profile: ProfileFields,
 ): ProfileValues {
   const { birthDate, sex, weightKg, diagnosis, diagnosisDate } = profile;
-  const contactLines = profile.emergencyContacts.map(
-    ({ name, phone }) =>
-      `${name || text.profile.contacts.unnamed} · ${formatPhoneNumber(phone, locale.regionCode)}`,
+  const contactLines = profile.emergencyContacts.map(({ name, phone }) =>
+    joinDetails(name, formatPhoneNumber(phone, locale.regionCode)),
   );
   return {
     ...profile,

@@ -27,7 +27,7 @@ export function EmergencyCardContent({
   const styles = useStyles(createStyles);
   const { language: appLanguage } = useLocalization();
   const { language, text } = localization;
-  const { diagnosis, diagnosisDetails, fullName, identityDetails, sections } = formatEmergencyCard(
+  const { diagnosis, diagnosisDetails, fullName, identityLines, sections } = formatEmergencyCard(
     localization,
     card,
   );
@@ -43,14 +43,18 @@ export function EmergencyCardContent({
         </View>
         {diagnosis !== '' && <AppText variant="title">{diagnosis}</AppText>}
         {diagnosisDetails !== '' && <AppText variant="bodyLarge">{diagnosisDetails}</AppText>}
-        {(fullName !== '' || identityDetails !== '') && (
+        {(fullName !== '' || identityLines.length > 0) && (
           <View>
             {fullName !== '' && (
               <AppText variant="bodyLarge" weight="bold">
                 {fullName}
               </AppText>
             )}
-            {identityDetails !== '' && <AppText color="onSurfaceVariant">{identityDetails}</AppText>}
+            {identityLines.map((line) => (
+              <AppText key={line} variant="bodyLarge" color="onSurfaceVariant">
+                {line}
+              </AppText>
+            ))}
           </View>
         )}
       </Card>

@@ -7,13 +7,9 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { useContactActions } from '../../hooks/care/useContactActions';
-import {
-  joinCardParts,
-  type CardEntry,
-  type CardSection,
-  type CardSectionId,
-} from '../../i18n/formatEmergencyCard';
+import { type CardEntry, type CardSection, type CardSectionId } from '../../i18n/formatEmergencyCard';
 import { MIN_ROW_HEIGHT, SPACING } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
 import { AppText } from '../ui/AppText';
@@ -98,7 +94,7 @@ export function EmergencyCardSection({
       ) : (
         <Card>
           <AppText variant="bodyLarge" weight={id === 'emergencyNotes' ? 'regular' : 'semiBold'}>
-            {joinCardParts(...entries.map((entry) => entry.title))}
+            {joinDetails(...entries.map((entry) => entry.title))}
           </AppText>
         </Card>
       )}

@@ -19,6 +19,7 @@ const INLINE_FIELDS: (keyof ProfileFields)[] = [
   'sex',
   'bloodGroup',
   'weightKg',
+  'diagnosis',
   'diagnosisDate',
 ];
 

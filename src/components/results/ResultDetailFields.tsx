@@ -5,6 +5,7 @@ import { useWatch, type Control } from 'react-hook-form';
 import type { MedicalDocument } from '../../domain/documents/document';
 import type { ResultFormValues } from '../../domain/results/resultForm';
 import { useLocalization } from '../../hooks/useLocalization';
+import { formatDocumentTitle } from '../../i18n/formatDocument';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Button } from '../ui/Button';
 import { FormChoiceField, FormTextField, FormTimeField } from '../ui/fields/formFields';
@@ -17,7 +18,8 @@ interface ResultDetailFieldsProps {
 }
 
 export function ResultDetailFields({ control, documents }: ResultDetailFieldsProps): ReactElement {
-  const { text, formatDate, formatTime } = useLocalization();
+  const localization = useLocalization();
+  const { text, formatDate, formatTime } = localization;
   const { common, results: labels } = text;
   const navigation = useAppNavigation();
   const [takenTime, referenceRange, documentId] = useWatch({
@@ -55,10 +57,10 @@ export function ResultDetailFields({ control, documents }: ResultDetailFieldsPro
           label={labels.fields.document}
           placeholder={labels.placeholders.document}
           presentation="sheet"
-          options={documents.map(({ id, title, docDate }) => ({
-            value: id,
-            label: title || labels.fields.document,
-            description: formatDate(docDate),
+          options={documents.map((document) => ({
+            value: document.id,
+            label: formatDocumentTitle(localization, document),
+            description: formatDate(document.docDate),
           }))}
           isClearable
         />

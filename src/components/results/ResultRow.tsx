@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { formatResultValue, formatResultWithUnit } from '../../domain/results/formatResultValue';
 import { formatUnit } from '../../domain/results/formatUnit';
 import type { Result } from '../../domain/results/result';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -11,6 +12,9 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { joinLabels } from '../ui/joinLabels';
 import { ListRow } from '../ui/ListRow';
+
+/** A longer value goes under the title, since it would leave the title no room. */
+const MAX_TRAILING_VALUE_LENGTH = 20;
 
 interface ResultRowProps {
   result: Result;
@@ -28,27 +32,31 @@ export function ResultRow({ result, isInSeries = false }: ResultRowProps): React
 
   const dateText = joinLabels(formatDate(takenOn), takenTime && formatTime(takenTime));
   const title = isInSeries ? dateText : testName;
-  const subtitle = [
+  const valueWithUnit = formatResultWithUnit(localization, result);
+  const unit = formatUnit(result.unit);
+  const isValueTrailing = !hasLargeText && valueWithUnit.length <= MAX_TRAILING_VALUE_LENGTH;
+  const details = joinDetails(
     !isInSeries && dateText,
     sampleContext && text.results.sampleContexts[sampleContext],
     isInSeries && referenceRange && `${text.results.referenceRange} ${referenceRange}`,
     comment,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-  const valueWithUnit = formatResultWithUnit(localization, result);
-  const unit = formatUnit(result.unit);
+  );
+  const heading = isValueTrailing ? title : `${title}\n${valueWithUnit}`;
 
   return (
     <ListRow
-      title={title}
-      subtitle={subtitle}
-      value={hasLargeText ? valueWithUnit : undefined}
-      accessibilityLabel={joinLabels(title, subtitle, valueWithUnit, documentId && text.results.hasDocument)}
+      title={heading}
+      subtitle={details}
+      accessibilityLabel={joinLabels(
+        heading,
+        details,
+        isValueTrailing && valueWithUnit,
+        documentId && text.results.hasDocument,
+      )}
       trailing={
         <>
           {documentId !== null && <Icon icon={Paperclip} color="onSurfaceVariant" size={16} />}
-          {!hasLargeText && (
+          {isValueTrailing && (
             <AppText variant="heading" align="right" isTabular style={styles.value}>
               {formatResultValue(localization, result)}
               {unit !== '' && <AppText variant="caption" color="onSurfaceVariant">{` ${unit}`}</AppText>}

@@ -5,6 +5,7 @@ import { formatResultValue, formatResultWithUnit } from '../../domain/results/fo
 import { formatUnit } from '../../domain/results/formatUnit';
 import type { Result } from '../../domain/results/result';
 import { isNumericResult } from '../../domain/results/resultSeries';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { Localization } from '../../i18n/createLocalization';
 import { SPACING } from '../../theme/metrics';
@@ -47,13 +48,11 @@ export function SeriesCard({ results, onPress }: SeriesCardProps): ReactElement 
   const { testName, unit, takenOn, sampleContext } = latestResult;
   const numericResults = results.filter(isNumericResult);
   const value = formatResultValue(localization, latestResult);
-  const caption = [
+  const caption = joinDetails(
     formatUnit(unit),
     formatDate(takenOn),
     sampleContext === 'reaction' && text.results.sampleContexts.reaction,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
   return (
     <Card
@@ -83,7 +82,7 @@ export function SeriesCard({ results, onPress }: SeriesCardProps): ReactElement 
 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   figureRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
-  figurePart: { flexShrink: 1 },
+  figurePart: { maxWidth: '100%' },
 });

@@ -10,12 +10,23 @@ import { Chip } from '../ui/Chip';
 import { QueryBoundary } from '../ui/QueryBoundary';
 import { SeriesCard } from './SeriesCard';
 
+const MAX_CHIP_NAME_LENGTH = 28;
+
+/** The card shows the whole name. */
+function truncateName(name: string): string {
+  const characters = [...name];
+  return characters.length > MAX_CHIP_NAME_LENGTH
+    ? `${characters.slice(0, MAX_CHIP_NAME_LENGTH - 1).join('')}…`
+    : name;
+}
+
 /** Adds the unit where a test has a chart in each of several units. */
 function formatSeriesName(series: ResultSeries, allSeries: readonly ResultSeries[]): string {
   const hasOtherUnit = allSeries.some(
     (other) => other !== series && isSameLabel(other.testName, series.testName),
   );
-  return hasOtherUnit && series.unit !== '' ? `${series.testName} (${series.unit})` : series.testName;
+  const name = truncateName(series.testName);
+  return hasOtherUnit && series.unit !== '' ? `${name} (${series.unit})` : name;
 }
 
 function SeriesLink({ series }: { series: ResultSeries }): ReactElement {

@@ -42,8 +42,7 @@ export function useResultForm(
   const saveMutation = useServiceMutation(saveResult);
   const context = { storedResult, formatNumber, decimalSeparator: locale.decimalSeparator };
 
-  const [defaultValues] = useState(() => {
-    if (storedResult) return toResultFormValues(storedResult, context);
+  const [newResultValues] = useState(() => {
     const document = documents.find(({ id }) => id === documentId);
     const takenOn = document && document.docDate < today ? document.docDate : today;
     return createResultFormValues(createId(), { takenOn, documentId: document?.id });
@@ -53,7 +52,13 @@ export function useResultForm(
     futureDate: text.profile.errors.futureDate,
     formatNumberError: (error) => formatNumberError(localization, error),
   });
-  const form = useForm<ResultFormValues>({ defaultValues, resolver: yupResolver(schema) });
+  const form = useForm<ResultFormValues>({
+    // The document viewer, opened from this form, can change the stored result.
+    values: storedResult ? toResultFormValues(storedResult, context) : undefined,
+    resetOptions: { keepDirtyValues: true },
+    defaultValues: storedResult ? undefined : newResultValues,
+    resolver: yupResolver(schema),
+  });
   const { isDirty, isSubmitting } = form.formState;
   const { leaveScreen } = useDiscardGuard(isDirty);
 
@@ -75,7 +80,7 @@ export function useResultForm(
   function startNextResult(savedValues: ResultFormValues): void {
     saveMutation.reset();
     form.setFocus('testName');
-    form.reset(createResultFormValues(createId(), savedValues));
+    form.reset(createResultFormValues(createId(), savedValues), { keepDirtyValues: false });
   }
 
   return {

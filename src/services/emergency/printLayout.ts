@@ -1,9 +1,5 @@
-import {
-  joinCardParts,
-  type CardSection,
-  type CardSectionId,
-  type EmergencyCardText,
-} from '../../i18n/formatEmergencyCard';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { type CardSection, type CardSectionId, type EmergencyCardText } from '../../i18n/formatEmergencyCard';
 import type { PageLayout } from '../../platform/PdfPrinter';
 
 // Lengths are in points. The printer runs no script, so sizes are chosen from estimates. No box has a
@@ -16,8 +12,14 @@ export const SHEET_COLUMN_GAP = 20;
 
 const WALLET_FONT_SIZES = [9, 8, 7, 6.5];
 const MIN_WALLET_FONT_SIZE = 6;
-const SHEET_FONT_SIZES = [13, 12, 11, 10, 9, 8, 7.5];
-const MIN_SHEET_FONT_SIZE = 7;
+/** The type shrinks no further than this for a section that the cut-out can do without. */
+const MIN_OPTIONAL_WALLET_FONT_SIZE = 7;
+const SHEET_LAYOUTS: SheetLayout[] = [
+  ...[13, 12, 11, 10, 9, 8].map((fontSize) => ({ fontSize, columnCount: 2 })),
+  ...[8, 7.5, 7].map((fontSize) => ({ fontSize, columnCount: 3 })),
+];
+const SMALLEST_SHEET_LAYOUT: SheetLayout = { fontSize: 6.5, columnCount: 3 };
+const MAX_SHORT_SECTION_LENGTH = 240;
 /** The cutting instruction and the space above it. */
 const WALLET_CAPTION_HEIGHT = 34;
 /** WebKit prints a CSS length this much larger than Chromium. */
@@ -25,7 +27,7 @@ const WEBKIT_SCALE = 1.07;
 const CHARACTER_WIDTH_RATIO = 0.53;
 const FULL_WIDTH_PATTERN = /[\u2e80-\uffff]/g;
 
-/** The cut-out grows until these fit. It takes the other sections only where it has room left. */
+/** The cut-out grows until these fit. */
 const REQUIRED_WALLET_SECTIONS: CardSectionId[] = [
   'allergies',
   'medicinesToAvoid',
@@ -33,6 +35,20 @@ const REQUIRED_WALLET_SECTIONS: CardSectionId[] = [
   'emergencyContacts',
   'currentMedicines',
 ];
+
+/** The cut-out takes these where it has room left, in this order. */
+const OPTIONAL_WALLET_SECTIONS: CardSectionId[] = [
+  'emergencyNotes',
+  'baselineTryptase',
+  'triggers',
+  'doctors',
+  'medicinesTolerated',
+];
+
+export interface SheetLayout {
+  fontSize: number;
+  columnCount: number;
+}
 
 export interface WalletLayout {
   /** The number of panels from top to bottom. */
@@ -42,7 +58,7 @@ export interface WalletLayout {
 }
 
 export interface PrintLayout {
-  sheetFontSize: number;
+  sheet: SheetLayout;
   wallet: WalletLayout;
 }
 
@@ -64,10 +80,10 @@ function estimateHeight(paragraphs: readonly string[], fontSize: number, width: 
 function estimateWalletHeight(card: EmergencyCardText, sections: CardSection[], fontSize: number): number {
   const width = WALLET_PANEL.width - 2 * WALLET_PANEL.padding;
   const paragraphs = sections.map(({ title, entries }) =>
-    joinCardParts(title, ...entries.flatMap((entry) => [entry.title, entry.detail])),
+    joinDetails(title, ...entries.flatMap((entry) => [entry.title, entry.detail])),
   );
   const headlineHeight = estimateHeight([card.diagnosis, card.fullName], fontSize * 1.4, width);
-  const textHeight = estimateHeight([card.identityDetails, ...paragraphs], fontSize, width);
+  const textHeight = estimateHeight([joinDetails(...card.identityLines), ...paragraphs], fontSize, width);
   const bannerAndFooterHeight = fontSize * 7;
   const contentHeight =
     bannerAndFooterHeight + headlineHeight + textHeight + sections.length * fontSize * 0.5;
@@ -82,29 +98,44 @@ function chooseWalletLayout(card: EmergencyCardText): WalletLayout {
   const canFit = (candidateSections: CardSection[], fontSize: number): boolean =>
     estimateWalletHeight(card, candidateSections, fontSize) <= rowCount * WALLET_PANEL.height;
 
-  for (const addedSection of card.sections) {
+  for (const addedId of OPTIONAL_WALLET_SECTIONS) {
     const candidateSections = card.sections.filter(
-      (section) => section === addedSection || sections.includes(section),
+      (section) => section.id === addedId || sections.includes(section),
     );
-    if (canFit(candidateSections, MIN_WALLET_FONT_SIZE)) sections = candidateSections;
+    if (canFit(candidateSections, MIN_OPTIONAL_WALLET_FONT_SIZE)) sections = candidateSections;
   }
   const fontSize = WALLET_FONT_SIZES.find((size) => canFit(sections, size)) ?? MIN_WALLET_FONT_SIZE;
   return { rowCount, fontSize, sections };
 }
 
 function listSheetParagraphs(section: CardSection): string[] {
-  const entryTexts = section.entries.map(({ title, detail, note }) => joinCardParts(title, detail, note));
-  return [section.title, ...(isLabelSection(section) ? [joinCardParts(...entryTexts)] : entryTexts)];
+  const entryTexts = section.entries.map(({ title, detail, note }) => joinDetails(title, detail, note));
+  return [section.title, ...(isLabelSection(section) ? [joinDetails(...entryTexts)] : entryTexts)];
 }
 
-function estimateSheetHeight(card: EmergencyCardText, fontSize: number, width: number): number {
+/** A short section stays in one column with its heading. */
+export function isShortSection(section: CardSection): boolean {
+  return listSheetParagraphs(section).join('').length <= MAX_SHORT_SECTION_LENGTH;
+}
+
+function estimateSheetHeight(
+  card: EmergencyCardText,
+  { fontSize, columnCount }: SheetLayout,
+  width: number,
+): number {
   const headlineHeight = estimateHeight([card.diagnosis, card.fullName], fontSize * 1.8, width);
-  const detailsHeight = estimateHeight([card.diagnosisDetails, card.identityDetails], fontSize, width);
+  const detailsHeight = estimateHeight(
+    [card.diagnosisDetails, joinDetails(...card.identityLines)],
+    fontSize,
+    width,
+  );
   const headerSpacing = fontSize * 7;
-  const columnWidth = (width - SHEET_COLUMN_GAP) / 2;
+  const columnWidth = (width - SHEET_COLUMN_GAP * (columnCount - 1)) / columnCount;
   const sectionsHeight = estimateHeight(card.sections.flatMap(listSheetParagraphs), fontSize, columnWidth);
   const sectionSpacing = card.sections.length * fontSize * 1.8;
-  return headerSpacing + headlineHeight + detailsHeight + (sectionsHeight + sectionSpacing) / 2;
+  const columnImbalance = fontSize * 3;
+  const columnHeight = (sectionsHeight + sectionSpacing) / columnCount + columnImbalance;
+  return headerSpacing + headlineHeight + detailsHeight + columnHeight;
 }
 
 /** Returns the largest type with which the sheet and the cut-out share one page. */
@@ -114,8 +145,8 @@ export function choosePrintLayout(
 ): PrintLayout {
   const wallet = chooseWalletLayout(card);
   const sheetHeight = height - 2 * margin - WALLET_CAPTION_HEIGHT - wallet.rowCount * WALLET_PANEL.height;
-  const sheetFontSize = SHEET_FONT_SIZES.find(
-    (size) => estimateSheetHeight(card, size, width - 2 * margin) <= sheetHeight,
+  const sheet = SHEET_LAYOUTS.find(
+    (layout) => estimateSheetHeight(card, layout, width - 2 * margin) <= sheetHeight,
   );
-  return { wallet, sheetFontSize: sheetFontSize ?? MIN_SHEET_FONT_SIZE };
+  return { wallet, sheet: sheet ?? SMALLEST_SHEET_LAYOUT };
 }

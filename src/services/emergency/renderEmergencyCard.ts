@@ -1,8 +1,8 @@
 import type { EmergencyCard } from '../../domain/emergency/emergencyCard';
+import { joinDetails } from '../../domain/text/joinDetails';
 import type { Localization } from '../../i18n/createLocalization';
 import {
   formatEmergencyCard,
-  joinCardParts,
   type CardEntry,
   type CardSection,
   type EmergencyCardText,
@@ -12,21 +12,21 @@ import { html, renderLiteralText, type HtmlValue, type Markup } from '../pdf/htm
 import { getPageLayout } from '../pdf/pageLayout';
 import { renderPrintDocument, type PrintDocument } from '../pdf/renderPrintDocument';
 import type { Services } from '../Services';
-import { choosePrintLayout, isLabelSection, type WalletLayout } from './printLayout';
+import { choosePrintLayout, isLabelSection, isShortSection, type WalletLayout } from './printLayout';
 import { createPrintStyles } from './printStyles';
 
 type EmergencyLabels = Localization['text']['emergency'];
 
 function joinMarkup(parts: Markup[]): HtmlValue {
-  return parts.map((part, index) => [index > 0 && ' · ', part]);
+  return parts.map((part, index) => [index > 0 && '\u00a0· ', part]);
 }
 
 function renderParagraph(className: string, text: string): HtmlValue {
   return text !== '' && html`<p class="${className}">${renderLiteralText(text)}</p>`;
 }
 
-function renderDetail({ detail, isExpired }: CardEntry): HtmlValue {
-  return detail && [' ', html`<span class="${isExpired && 'expired'}">${detail}</span>`];
+function renderDetail({ detail, isExpired, phone }: CardEntry): HtmlValue {
+  return detail && [' ', html`<span class="${isExpired && 'expired'} ${phone && 'phone'}">${detail}</span>`];
 }
 
 function renderSheetEntry(entry: CardEntry): Markup {
@@ -38,7 +38,7 @@ function renderSheetSection(section: CardSection): Markup {
   const content = isLabelSection(section)
     ? html`<p>${joinMarkup(section.entries.map(({ title }) => renderLiteralText(title)))}</p>`
     : section.entries.map(renderSheetEntry);
-  return html`<section>
+  return html`<section class="${isShortSection(section) && 'unbroken'}">
     <h2>${section.title}</h2>
     ${content}
   </section>`;
@@ -47,20 +47,23 @@ function renderSheetSection(section: CardSection): Markup {
 function renderSheet(labels: EmergencyLabels, card: EmergencyCardText, dateText: string): Markup {
   return html`<div class="sheet">
     <header>
-      <p class="banner"><b>${labels.medicalAlert}</b> ${joinCardParts(labels.enteredByPatient, dateText)}</p>
+      <p class="banner"><b>${labels.medicalAlert}</b> ${joinDetails(labels.enteredByPatient, dateText)}</p>
       <div class="identity">
         <h1>${renderLiteralText(card.diagnosis)}</h1>
         ${renderParagraph('muted', card.diagnosisDetails)} ${renderParagraph('name', card.fullName)}
-        ${renderParagraph('', card.identityDetails)}
+        ${renderParagraph('', joinDetails(...card.identityLines))}
       </div>
     </header>
     <main>${card.sections.map(renderSheetSection)}</main>
   </div>`;
 }
 
-function renderWalletSection({ title, entries }: CardSection): Markup {
+function renderWalletSection(section: CardSection): Markup {
+  const { title, entries } = section;
   const entryMarkups = entries.map((entry) => html`${renderLiteralText(entry.title)}${renderDetail(entry)}`);
-  return html`<p class="section"><b class="label">${title}</b> ${joinMarkup(entryMarkups)}</p>`;
+  return html`<p class="section ${isShortSection(section) && 'unbroken'}">
+    <b class="label">${title}</b> ${joinMarkup(entryMarkups)}
+  </p>`;
 }
 
 function renderWallet(
@@ -77,13 +80,16 @@ function renderWallet(
     <p class="instruction muted">${labels.cutAndFold}</p>
     <div class="wallet">
       <div class="panels">
-        <p class="banner"><b>${labels.medicalAlert}</b> ${dateText}</p>
-        ${renderParagraph('headline', card.diagnosis)} ${renderParagraph('headline', card.fullName)}
-        ${renderParagraph('', card.identityDetails)} ${sections.map(renderWalletSection)}
+        <div class="unbroken">
+          <p class="banner"><b>${labels.medicalAlert}</b> ${dateText}</p>
+          ${renderParagraph('headline', card.diagnosis)} ${renderParagraph('headline', card.fullName)}
+          ${renderParagraph('', joinDetails(...card.identityLines))}
+        </div>
+        ${sections.map(renderWalletSection)}
         ${omittedTitles.length > 0 && renderParagraph('section muted', labels.onFullSheet(omittedTitles.join(', ')))}
       </div>
-      <div class="fold vertical"></div>
-      ${foldPercents.map((percent) => html`<div class="fold horizontal" style="top: ${percent}%"></div>`)}
+      <div class="fold"></div>
+      ${foldPercents.map((percent) => html`<div class="fold-marks" style="top: ${percent}%"></div>`)}
     </div>
   </div>`;
 }

@@ -1,4 +1,4 @@
-import { documentTable } from '../../data/repositories/documentRepository';
+import { documentTable, listStoredDocuments } from '../../data/repositories/documentRepository';
 import {
   listFirstResults,
   listRecordedTests,
@@ -51,11 +51,11 @@ export async function listSeriesResults({ database }: Services, series: ResultSe
 
 export function loadResultEditorData({ database }: Services, resultId?: string): Promise<ResultEditorData> {
   return database.runRead(async (sql) => {
-    const documents = await documentTable.selectRecords(sql);
+    const storedDocuments = await listStoredDocuments(sql);
     return {
       storedResult: resultId === undefined ? null : await resultTable.findRecord(sql, resultId),
       recordedTests: await listRecordedTests(sql),
-      documents: documents.sort((first, second) => second.docDate.localeCompare(first.docDate)),
+      documents: storedDocuments.map(({ document }) => document),
     };
   });
 }
