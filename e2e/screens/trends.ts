@@ -8,6 +8,7 @@ function openTrends(user: PreviewUser, text: Dictionary): Promise<void> {
 
 async function openPeriod(user: PreviewUser, text: Dictionary, presetName: string): Promise<void> {
   await openTrends(user, text);
+  await user.revealText(text.trends.overview);
   await user.openTab(presetName);
 }
 
@@ -77,7 +78,14 @@ export const screenStates: ScreenState[] = [
   },
   { name: 'photos-timeline', scenario: 'sample', steps: openTimeline },
   { name: 'photos-selected', scenario: 'sample', steps: selectTwoPhotos },
-  { name: 'photos-side-by-side', scenario: 'sample', steps: openComparison },
+  {
+    name: 'photos-side-by-side',
+    scenario: 'sample',
+    async steps(user, text) {
+      await openComparison(user, text);
+      await user.openTab(text.trends.comparison.layouts.sideBySide);
+    },
+  },
   {
     name: 'photos-stacked',
     scenario: 'sample',

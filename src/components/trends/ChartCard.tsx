@@ -1,3 +1,4 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
@@ -17,6 +18,7 @@ import { MIN_TOUCH_TARGET, SPACING } from '../../theme/metrics';
 import { getSeverityColorTokens } from '../../theme/severityColors';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { joinLabels } from '../ui/joinLabels';
 import { Touchable } from '../ui/Touchable';
@@ -53,19 +55,33 @@ export function ChartCard({ chart, metric, height, defaultBar, onOpenBar }: Char
   const selectBarAt = ({ x }: { x: number }): void => selectBar(findNearestBar(bars, x));
   const gesture = useCompetingGestures(
     usePanGesture({ runOnJS: true, activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD], onUpdate: selectBarAt }),
-    useTapGesture({ runOnJS: true, maxDistance: DRAG_THRESHOLD, onActivate: selectBarAt }),
+    useTapGesture({
+      testID: `${metric}-chart-tap`,
+      runOnJS: true,
+      maxDistance: DRAG_THRESHOLD,
+      onActivate: selectBarAt,
+    }),
   );
 
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Touchable aria-label={readout} onPress={() => onOpenBar(selectedBar)} style={styles.readout}>
-          <AppText
-            variant="heading"
-            color={metric === 'severity' ? getSeverityColorTokens(selectedBar.value).text : 'appointment'}
-          >
-            {valueText}
-          </AppText>
+        <Touchable
+          aria-label={readout}
+          accessibilityHint={text.trends.charts.openHint}
+          onPress={() => onOpenBar(selectedBar)}
+          style={styles.readout}
+        >
+          <View style={styles.valueRow}>
+            <AppText
+              variant="heading"
+              style={styles.value}
+              color={metric === 'severity' ? getSeverityColorTokens(selectedBar.value).text : 'appointment'}
+            >
+              {valueText}
+            </AppText>
+            <Icon icon={ArrowUpRight} color="onSurfaceVariant" size={16} />
+          </View>
           <AppText variant="caption" color="onSurfaceVariant">
             {periodText}
           </AppText>
@@ -100,5 +116,7 @@ export function ChartCard({ chart, metric, height, defaultBar, onOpenBar }: Char
 const styles = StyleSheet.create({
   card: { padding: CHART_CARD_PADDING },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  valueRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  value: { flexShrink: 1 },
   readout: { flex: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingLeft: SPACING.xs },
 });

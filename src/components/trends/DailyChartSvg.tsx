@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, G, Line, Rect } from 'react-native-svg';
-import type { ChartBar, ChartMarker, ChartMetric, DailyChart } from '../../domain/charts/dailyChart';
+import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
+import type {
+  ChartBar,
+  ChartMarker,
+  ChartMetric,
+  DailyChart,
+  Rectangle,
+} from '../../domain/charts/dailyChart';
 import { useChartFontSize } from '../../hooks/trends/useChartFontSize';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { ColorToken } from '../../theme/palettes';
@@ -9,7 +15,8 @@ import { useTheme } from '../../theme/useTheme';
 import { ChartLabel } from './ChartLabel';
 
 const MAX_BAR_RADIUS = 3;
-const CURSOR_RADIUS = 3;
+/** How far the cursor extends beyond each side of its bar. */
+const CURSOR_MARGIN = 3;
 
 interface DailyChartSvgProps {
   chart: DailyChart;
@@ -26,19 +33,10 @@ export function DailyChartSvg({ chart, metric, height, selectedBar }: DailyChart
   const { colors } = useTheme();
   const { plot } = chart;
   const baselineY = plot.y + plot.height;
-  const cursorX = selectedBar.x + selectedBar.width / 2;
   return (
-    <Svg width={plot.x + plot.width + CURSOR_RADIUS} height={height}>
+    <Svg width={plot.x + plot.width + CURSOR_MARGIN} height={height}>
       <Axes chart={chart} />
-      <Line
-        x1={cursorX}
-        x2={cursorX}
-        y1={plot.y}
-        y2={selectedBar.y}
-        stroke={colors.onSurface}
-        strokeWidth={1.5}
-      />
-      <Circle cx={cursorX} cy={plot.y - CURSOR_RADIUS} r={CURSOR_RADIUS} fill={colors.onSurface} />
+      <Cursor bar={selectedBar} plot={plot} />
       {chart.bars.map(({ range, value, ...rectangle }) => (
         <Rect
           key={range.endDate}
@@ -78,6 +76,25 @@ function Axes({ chart: { plot, valueTicks, dateTicks } }: { chart: DailyChart })
           </ChartLabel>
         </G>
       ))}
+    </>
+  );
+}
+
+/** A band behind the selected bar, under an arrowhead. */
+function Cursor({ bar, plot }: { bar: ChartBar; plot: Rectangle }): ReactElement {
+  const fill = useTheme().colors.onSurface;
+  const width = bar.width + 2 * CURSOR_MARGIN;
+  return (
+    <>
+      <Rect
+        x={bar.x - CURSOR_MARGIN}
+        y={plot.y}
+        width={width}
+        height={plot.height}
+        fill={fill}
+        opacity={0.14}
+      />
+      <Path d={`M${bar.x + bar.width / 2} ${plot.y - 1}l-4 -5h8z`} fill={fill} />
     </>
   );
 }

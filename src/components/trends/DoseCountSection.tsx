@@ -1,6 +1,6 @@
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactElement } from 'react';
-import type { Summary } from '../../domain/summary/summary';
+import type { DoseCount, Summary } from '../../domain/summary/summary';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatTreatmentTitle } from '../../i18n/formatTreatment';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -16,20 +16,25 @@ export function DoseCountSection({ summary }: { summary: Summary }): ReactElemen
   const { title, info, empty } = localization.text.trends.doses;
   const { pdf } = localization.text.report;
   const doseCounts = [...summary.doseCounts].sort((first, second) => second.takenCount - first.takenCount);
+
+  // The stop date tells apart the treatments of one medicine.
+  function formatCounts({ treatment: { endDate }, takenCount, skippedCount }: DoseCount): string {
+    const counts = joinLabels(pdf.takenCount(takenCount), skippedCount > 0 && pdf.skippedCount(skippedCount));
+    const isStopped = endDate !== null && endDate <= summary.range.endDate;
+    return isStopped ? `${counts}\n${pdf.stoppedOn(localization.formatDate(endDate))}` : counts;
+  }
+
   return (
     <ExpandableSection title={title} info={info} emptyMessage={empty} items={doseCounts}>
       {(visibleCounts) => (
         <RowGroup>
-          {visibleCounts.map(({ treatment, takenCount, skippedCount }) => (
+          {visibleCounts.map((doseCount) => (
             <ListRow
-              key={treatment.id}
-              title={formatTreatmentTitle(localization, treatment)}
-              subtitle={joinLabels(
-                pdf.takenCount(takenCount),
-                skippedCount > 0 && pdf.skippedCount(skippedCount),
-              )}
+              key={doseCount.treatment.id}
+              title={formatTreatmentTitle(localization, doseCount.treatment)}
+              subtitle={formatCounts(doseCount)}
               leading={<IconTile icon={Pill} />}
-              onPress={() => navigation.navigate('TreatmentDetail', { treatmentId: treatment.id })}
+              onPress={() => navigation.navigate('TreatmentDetail', { treatmentId: doseCount.treatment.id })}
             />
           ))}
         </RowGroup>

@@ -1,7 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { countDaysBetween } from '../../domain/time/localDate';
+import {
+  COMPARISON_LAYOUTS,
+  getDefaultLayout,
+  type ComparisonLayout,
+} from '../../domain/trends/comparisonLayout';
 import { getPhotoDate, type PhotoComparison } from '../../domain/trends/photoTimeline';
 import { useLocalization } from '../../hooks/useLocalization';
 import { SPACING } from '../../theme/metrics';
@@ -10,18 +15,19 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { CONTENT_COLUMN_STYLE } from '../ui/surfaceStyles';
 import { ComparisonPane } from './ComparisonPane';
 
-const LAYOUTS = ['sideBySide', 'stacked'] as const;
-
 export function PhotoComparisonView({ earlierPhoto, laterPhoto }: PhotoComparison): ReactElement {
   const { comparison } = useLocalization().text.trends;
   const insets = useSafeAreaInsets();
-  const [layout, setLayout] = useState<(typeof LAYOUTS)[number]>('sideBySide');
+  const windowSize = useWindowDimensions();
+  const [selectedLayout, setSelectedLayout] = useState<ComparisonLayout>();
+  const layout =
+    selectedLayout ?? getDefaultLayout([earlierPhoto.attachment, laterPhoto.attachment], windowSize);
   // After a change of time zone, the later photo can have the earlier date.
   const dayCount = Math.abs(countDaysBetween(getPhotoDate(earlierPhoto), getPhotoDate(laterPhoto)));
 
   return (
     <View style={[styles.container, { paddingBottom: insets.bottom + SPACING.md }]}>
-      <AppText variant="heading" align="center" isHeading>
+      <AppText variant="label" color="onSurfaceVariant" align="center">
         {dayCount === 0 ? comparison.sameDay : comparison.interval(dayCount)}
       </AppText>
       <View style={[styles.panes, layout === 'sideBySide' && styles.sideBySide]}>
@@ -30,9 +36,9 @@ export function PhotoComparisonView({ earlierPhoto, laterPhoto }: PhotoCompariso
       </View>
       <View style={CONTENT_COLUMN_STYLE}>
         <SegmentedControl
-          options={LAYOUTS.map((value) => ({ value, label: comparison.layouts[value] }))}
+          options={COMPARISON_LAYOUTS.map((value) => ({ value, label: comparison.layouts[value] }))}
           value={layout}
-          onChange={setLayout}
+          onChange={setSelectedLayout}
         />
       </View>
     </View>

@@ -26,8 +26,6 @@ export function usePhotoTimeline(): UseInfiniteQueryResult<TimelinePhoto[]> {
     initialPageParam: FIRST_PAGE_CURSOR,
     getNextPageParam: ({ olderCursor }) => olderCursor,
     select: flattenPages,
-    // Cached pages would all be reloaded when the timeline opens again.
-    gcTime: 0,
   });
 }
 
