@@ -4,7 +4,7 @@ import { calculateSummary, type Summary, type SummaryRecords } from '../summary'
 
 const RANGE = { startDate: '2027-01-01', endDate: '2027-01-03' };
 
-function summarize(records: Partial<SummaryRecords>): Summary {
+function summarizeRecords(records: Partial<SummaryRecords>): Summary {
   return calculateSummary(RANGE, { observations: [], doseRecords: [], treatments: [], ...records });
 }
 
@@ -14,7 +14,7 @@ function buildEntry(day: number, overrides: Partial<Observation> = {}): Observat
 
 describe('calculateSummary', () => {
   it('keeps severity 0 distinct from a day without an entry', () => {
-    const { days } = summarize({ observations: [buildEntry(2, { severity: 0 })] });
+    const { days } = summarizeRecords({ observations: [buildEntry(2, { severity: 0 })] });
 
     expect(days.map(({ highestSeverity }) => highestSeverity)).toEqual([null, 0, null]);
   });
@@ -26,11 +26,11 @@ describe('calculateSummary', () => {
       buildEntry(1),
     ];
 
-    expect(summarize({ observations }).days[0]).toMatchObject({ highestSeverity: 8, lowestMood: 2 });
+    expect(summarizeRecords({ observations }).days[0]).toMatchObject({ highestSeverity: 8, lowestMood: 2 });
   });
 
   it('counts a day with two entries once', () => {
-    const summary = summarize({ observations: [buildEntry(1), buildEntry(1), buildEntry(3)] });
+    const summary = summarizeRecords({ observations: [buildEntry(1), buildEntry(1), buildEntry(3)] });
 
     expect(summary).toMatchObject({ entryCount: 3, entryDayCount: 2 });
   });
@@ -38,15 +38,15 @@ describe('calculateSummary', () => {
   it('counts a day as severe from severity 7', () => {
     const observations = [buildEntry(1, { severity: 6 }), buildEntry(2, { severity: 7 })];
 
-    expect(summarize({ observations }).severeDayCount).toBe(1);
+    expect(summarizeRecords({ observations }).severeDayCount).toBe(1);
   });
 
   it('has no highest severity when none was entered', () => {
-    expect(summarize({ observations: [buildEntry(1)] }).highestSeverity).toBeNull();
+    expect(summarizeRecords({ observations: [buildEntry(1)] }).highestSeverity).toBeNull();
   });
 
   it('assigns an entry to its recorded day, not the day in the device zone', () => {
-    const { days } = summarize({
+    const { days } = summarizeRecords({
       observations: [buildObservation({ occurredAt: '2027-01-01T23:30:00-05:00' })],
     });
 
@@ -60,7 +60,7 @@ describe('calculateSummary', () => {
       buildEntry(2, { symptoms: ['Übelkeit'] }),
     ];
 
-    expect(summarize({ observations }).symptoms).toEqual([{ label: 'Übelkeit', dayCount: 2 }]);
+    expect(summarizeRecords({ observations }).symptoms).toEqual([{ label: 'Übelkeit', dayCount: 2 }]);
   });
 
   it('orders triggers by day count, then by label', () => {
@@ -69,13 +69,17 @@ describe('calculateSummary', () => {
       buildEntry(2, { triggers: ['Wine'] }),
     ];
 
-    expect(summarize({ observations }).triggers.map(({ label }) => label)).toEqual(['Wine', 'Cold', 'Heat']);
+    expect(summarizeRecords({ observations }).triggers.map(({ label }) => label)).toEqual([
+      'Wine',
+      'Cold',
+      'Heat',
+    ]);
   });
 
   it('lists only the observations that have a serious event', () => {
     const fainting = buildEntry(2, { seriousEvents: ['fainting'] });
 
-    const summary = summarize({ observations: [buildEntry(1, { severity: 10 }), fainting] });
+    const summary = summarizeRecords({ observations: [buildEntry(1, { severity: 10 }), fainting] });
 
     expect(summary.seriousObservations).toEqual([fainting]);
   });
@@ -90,7 +94,9 @@ describe('calculateSummary', () => {
       buildDoseRecord({ treatmentId: regular.id }),
     ];
 
-    expect(summarize({ treatments: [rescue, regular], doseRecords }).rescueDoses).toEqual([rescueDose]);
+    expect(summarizeRecords({ treatments: [rescue, regular], doseRecords }).rescueDoses).toEqual([
+      rescueDose,
+    ]);
   });
 
   it('counts taken and skipped doses for each treatment that has any', () => {
@@ -99,7 +105,7 @@ describe('calculateSummary', () => {
       buildDoseRecord({ treatmentId: treatment.id, status }),
     );
 
-    const { doseCounts } = summarize({ treatments: [treatment, buildTreatment()], doseRecords });
+    const { doseCounts } = summarizeRecords({ treatments: [treatment, buildTreatment()], doseRecords });
 
     expect(doseCounts).toEqual([{ treatment, takenCount: 2, skippedCount: 1 }]);
   });
