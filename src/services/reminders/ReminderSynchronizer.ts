@@ -19,6 +19,7 @@ export type ReminderStatus =
 
 interface NotificationPlan {
   labels: NotificationLabels;
+  shouldHideDetails: boolean;
   requests: NotificationRequest[];
   /** Already due but possibly not delivered yet, so cancelling one could lose it. */
   overdueRequests: NotificationRequest[];
@@ -35,7 +36,8 @@ async function loadNotificationPlan(services: Services, hasExactAlarms: boolean)
     settings: await readSettings(sql),
   }));
   const localization = createLocalization(settings.language, localeSource.getLocale());
-  const context = { localization, doctors, shouldHideDetails: settings.shouldHideNotificationDetails };
+  const shouldHideDetails = settings.shouldHideNotificationDetails;
+  const context = { localization, doctors, shouldHideDetails };
   const planRequests = (startTime: Date): NotificationRequest[] =>
     planReminders({ ...records, currentTime: startTime, maxPendingCount: scheduler.maxPendingCount }).map(
       (reminder) => createNotificationRequest(reminder, context),
@@ -44,7 +46,12 @@ async function loadNotificationPlan(services: Services, hasExactAlarms: boolean)
   const overdueRequests = (hasExactAlarms ? [] : planRequests(overdueStartTime)).filter(
     ({ trigger }) => trigger.type === 'date' && trigger.date <= currentTime,
   );
-  return { labels: localization.text.reminders.system, requests: planRequests(currentTime), overdueRequests };
+  return {
+    labels: localization.text.reminders.system,
+    shouldHideDetails,
+    requests: planRequests(currentTime),
+    overdueRequests,
+  };
 }
 
 /** Keeps the scheduler equal to the plan, one run at a time. One instance lives from launch to exit. */
@@ -54,6 +61,7 @@ export class ReminderSynchronizer {
   private armedConditions: string | null = null;
   /** Android reports `undetermined` again after a first refusal. */
   private isPermissionRefused = false;
+  private hasShownDetails = false;
 
   constructor(private readonly services: Services) {}
 
@@ -80,7 +88,8 @@ export class ReminderSynchronizer {
     const { scheduler, clock } = this.services;
     const permission = await scheduler.getPermission();
     const hasExactAlarms = await scheduler.canScheduleExactAlarms();
-    const { labels, requests, overdueRequests } = await loadNotificationPlan(this.services, hasExactAlarms);
+    const plan = await loadNotificationPlan(this.services, hasExactAlarms);
+    const { labels, shouldHideDetails, requests, overdueRequests } = plan;
 
     const conditions = JSON.stringify([clock.getTimeZone(), permission, hasExactAlarms, labels]);
     const shouldRearm = conditions !== this.armedConditions;
@@ -91,6 +100,9 @@ export class ReminderSynchronizer {
       requiredRequests: permission === 'granted' ? requests : [],
       shouldRearm,
     });
+    // Delivered notifications would keep showing the names that were just hidden.
+    if (shouldHideDetails && this.hasShownDetails) await scheduler.dismissDeliveredNotifications();
+    this.hasShownDetails = !shouldHideDetails;
     if (!isComplete) return 'failed';
     this.armedConditions = conditions;
 

@@ -36,10 +36,7 @@ export function ReminderTimesField(): ReactElement {
   }
 
   return (
-    <Field
-      label={labels.reminderTimes}
-      caption={times.length === 0 ? labels.presetsCaption : labels.timesPerDay(times.length)}
-    >
+    <Field label={labels.reminderTimes} caption={times.length === 0 ? labels.presetsCaption : undefined}>
       {times.length === 0 && (
         <TileRow minTileWidth={56}>
           {TIME_PRESETS.map((preset) => (

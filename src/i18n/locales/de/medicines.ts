@@ -33,7 +33,7 @@ export const medicines: Dictionary['medicines'] = {
   list: {
     add: 'Medikament hinzufügen',
     emptyTitle: 'Noch keine Medikamente',
-    emptyMessage: 'Tragen Sie ein, was Sie regelmäßig oder bei Bedarf nehmen, und lassen Sie sich erinnern.',
+    emptyMessage: 'Tragen Sie ein, was Sie nehmen, und lassen Sie sich erinnern.',
     noneActiveTitle: 'Keine aktuellen Medikamente',
     current: 'Aktuelle Behandlungen',
     next: (date) => `wieder am ${date}`,

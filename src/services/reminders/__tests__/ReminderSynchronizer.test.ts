@@ -78,6 +78,15 @@ describe('text', () => {
     expect(services.scheduler.requests).toHaveLength(4);
     expect(JSON.stringify(services.scheduler.requests)).not.toMatch(/Secret|10mg/);
   });
+
+  it('dismisses the delivered notifications once, when details become hidden', async () => {
+    await seedAndSynchronize({ treatments: [treatment] });
+
+    await seedAndSynchronize({ settings: { shouldHideNotificationDetails: true } });
+    await synchronizer.synchronizeReminders();
+
+    expect(services.scheduler.dismissCount).toBe(1);
+  });
 });
 
 describe('reconciliation', () => {
