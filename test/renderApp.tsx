@@ -1,9 +1,12 @@
-import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { App } from '../src/App';
 import { createTestDevice, openTestServices, type TestDevice, type TestServices } from './createTestDevice';
 import { createFakeComponents } from './fakes/fakeComponents';
 import { seedRecords, type SeedRecords } from './seedRecords';
+
+/** The tab navigator updates its state from a timer, 32 ms after the mocked animation ends. */
+const TAB_TRANSITION_MS = 80;
 
 interface RenderAppOptions {
   device?: TestDevice;
@@ -44,6 +47,7 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 
-export function openTab(name: string): Promise<void> {
-  return pressControl(name, 'tab');
+export async function openTab(name: string): Promise<void> {
+  await pressControl(name, 'tab');
+  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
 }

@@ -6,6 +6,7 @@ import { AppointmentDetail } from '../../components/care/AppointmentDetail';
 import { ObservationDetail } from '../../components/journal/ObservationDetail';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { LoadingState } from '../../components/ui/LoadingState';
 import { SplitView } from '../../components/ui/SplitView';
 import { TabScreen } from '../../components/ui/TabScreen';
 import type { LocalDate } from '../../domain/time/localDate';
@@ -23,7 +24,8 @@ export function CalendarScreen({ navigation }: TabRouteProps<'Calendar'>): React
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
   const [chosenItemId, setChosenItemId] = useState<string | null>(null);
   const selectedDate = chosenDate ?? today;
-  const { appointments = [], observations = [] } = useDayItems(selectedDate).data ?? {};
+  const itemsQuery = useDayItems(selectedDate);
+  const { appointments = [], observations = [] } = itemsQuery.data ?? {};
   const items: DayItemReference[] = [
     ...appointments.map(({ id }) => ({ type: 'appointment' as const, id })),
     ...observations.map(({ id }) => ({ type: 'observation' as const, id })),
@@ -36,7 +38,10 @@ export function CalendarScreen({ navigation }: TabRouteProps<'Calendar'>): React
     else navigation.navigate('ObservationDetail', { observationId: id });
   }
 
-  function renderDetail({ type, id }: DayItemReference): ReactElement {
+  function renderDetail(): ReactElement {
+    if (itemsQuery.isPending) return <LoadingState />;
+    if (!selectedItem) return <EmptyState icon={CalendarDays} title={calendar.selectPrompt} />;
+    const { type, id } = selectedItem;
     return type === 'appointment' ? (
       <AppointmentDetail key={id} appointmentId={id} onDeleted={() => setChosenItemId(null)} />
     ) : (
@@ -61,13 +66,7 @@ export function CalendarScreen({ navigation }: TabRouteProps<'Calendar'>): React
           <DayItemList date={selectedDate} today={today} selectedId={selectedItem?.id} onSelect={openItem} />
         </TabScreen>
       }
-      detail={
-        selectedItem ? (
-          renderDetail(selectedItem)
-        ) : (
-          <EmptyState icon={CalendarDays} title={calendar.selectPrompt} />
-        )
-      }
+      detail={renderDetail()}
     />
   );
 }

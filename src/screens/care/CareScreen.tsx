@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { AppointmentDetail } from '../../components/care/AppointmentDetail';
 import { AppointmentsSection } from '../../components/care/AppointmentsSection';
 import { DoctorDetail } from '../../components/care/DoctorDetail';
@@ -10,6 +10,7 @@ import { SplitView } from '../../components/ui/SplitView';
 import { TabScreen } from '../../components/ui/TabScreen';
 import { useAppointmentLists } from '../../hooks/care/useAppointments';
 import { useDoctors } from '../../hooks/care/useDoctors';
+import { usePaneSelection } from '../../hooks/care/usePaneSelection';
 import { useDocuments } from '../../hooks/documents/useDocuments';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -23,19 +24,13 @@ export function CareScreen({ route, navigation }: TabRouteProps<'Care'>): ReactE
   const { data: appointmentLists } = useAppointmentLists(null);
   const { data: doctors } = useDoctors();
   const { data: storedDocuments } = useDocuments();
-  const [chosenIds, setChosenIds] = useState<Partial<Record<CareSection, string>>>({});
-  const section = route.params?.section ?? 'appointments';
-
-  const firstIds: Partial<Record<CareSection, string>> = {
-    appointments: (appointmentLists?.upcoming[0] ?? appointmentLists?.past[0])?.id,
-    doctors: doctors?.[0]?.id,
-    documents: storedDocuments?.[0]?.document.id,
+  const selections = {
+    appointments: usePaneSelection((appointmentLists?.upcoming[0] ?? appointmentLists?.past[0])?.id),
+    doctors: usePaneSelection(doctors?.[0]?.id),
+    documents: usePaneSelection(storedDocuments?.[0]?.document.id),
   };
-  const selectedId = isTablet ? (chosenIds[section] ?? firstIds[section]) : undefined;
-
-  function selectRecord(recordId: string | undefined): void {
-    setChosenIds({ ...chosenIds, [section]: recordId });
-  }
+  const section = route.params?.section ?? 'appointments';
+  const { selectedId, selectRecord, clearSelection } = selections[section];
 
   function openAppointment(appointmentId: string): void {
     navigation.navigate('AppointmentDetail', { appointmentId });
@@ -51,14 +46,12 @@ export function CareScreen({ route, navigation }: TabRouteProps<'Care'>): ReactE
 
   function renderDetail(recordId: string): ReactElement {
     if (section === 'documents') {
-      return (
-        <DocumentDetail key={recordId} documentId={recordId} onDeleted={() => selectRecord(undefined)} />
-      );
+      return <DocumentDetail key={recordId} documentId={recordId} onDeleted={clearSelection} />;
     }
     return section === 'doctors' ? (
-      <DoctorDetail key={recordId} doctorId={recordId} onDeleted={() => selectRecord(undefined)} />
+      <DoctorDetail key={recordId} doctorId={recordId} onDeleted={clearSelection} />
     ) : (
-      <AppointmentDetail key={recordId} appointmentId={recordId} onDeleted={() => selectRecord(undefined)} />
+      <AppointmentDetail key={recordId} appointmentId={recordId} onDeleted={clearSelection} />
     );
   }
 
