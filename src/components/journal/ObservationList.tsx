@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DayGroupItem } from '../../domain/observations/groupByDay';
 import type { LocalDate } from '../../domain/time/localDate';
@@ -51,7 +51,7 @@ interface ObservationListProps {
   onOpen: (observationId: string) => void;
 }
 
-/** Observations under the headings of their days, loaded page by page in both directions. */
+/** Observations under the headings of their days, loaded page by page. */
 export function ObservationList({
   items,
   pages,
@@ -61,15 +61,7 @@ export function ObservationList({
 }: ObservationListProps): ReactElement {
   const today = useToday();
   const listRef = useRef<FlashListRef<DayGroupItem>>(null);
-  const tabPressRef = useRef<{ scrollToTop: () => void }>(null);
-
-  useImperativeHandle(tabPressRef, () => ({
-    scrollToTop: () => {
-      if (!pages.hasNewest) pages.restartPages();
-      listRef.current?.scrollToOffset({ offset: 0, animated: pages.hasNewest });
-    },
-  }));
-  useScrollToTop(tabPressRef);
+  useScrollToTop(listRef);
 
   return (
     <FlashList
@@ -81,12 +73,11 @@ export function ObservationList({
         <ListItem {...item} today={today} isSelected={item.observation.id === selectedId} onOpen={onOpen} />
       )}
       ListHeaderComponent={header}
-      // Needed only where pages are dropped. Elsewhere it would push a new observation above the viewport.
-      maintainVisibleContentPosition={{ disabled: !pages.canDropPage }}
+      // Holding the position would push a new observation above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onScroll={() => pages.setVisibleIndex(listRef.current?.getFirstVisibleIndex() ?? 0)}
       onEndReached={pages.loadOlder}
       onEndReachedThreshold={PAGE_LOAD_THRESHOLD}
-      onStartReached={pages.loadNewer}
-      onStartReachedThreshold={PAGE_LOAD_THRESHOLD}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={LIST_CONTENT_STYLE}

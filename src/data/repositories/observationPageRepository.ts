@@ -20,8 +20,6 @@ export const FIRST_PAGE_CURSOR: ObservationCursor = { occurredAtMs: Number.MAX_S
 export interface ObservationPage {
   /** Newest first. */
   observations: Observation[];
-  /** Null on the first page. */
-  newerCursor: ObservationCursor | null;
   /** Null on the last page. */
   olderCursor: ObservationCursor | null;
 }
@@ -44,54 +42,33 @@ function listFilterConditions(filter: ObservationFilter): Condition[] {
   return conditions;
 }
 
-function selectMatches(
-  sql: SqlExecutor,
-  conditions: Condition[],
-  orderClause: string,
-): Promise<Observation[]> {
-  return observationTable.selectRecords(
-    sql,
-    `WHERE ${conditions.map(([condition]) => condition).join(' AND ')} ${orderClause}`,
-    conditions.flatMap(([, ...parameters]) => parameters),
-  );
-}
-
 function toCursor({ occurredAt, id }: Observation): ObservationCursor {
   return { occurredAtMs: toEpochMs(occurredAt), id };
 }
 
-async function findNewerCursor(
-  sql: SqlExecutor,
-  conditions: Condition[],
-  { occurredAtMs, id }: ObservationCursor,
-): Promise<ObservationCursor | null> {
-  if (occurredAtMs === FIRST_PAGE_CURSOR.occurredAtMs) return null;
-  const [boundary] = await selectMatches(
-    sql,
-    [['(occurredAtMs, id) >= (?, ?)', occurredAtMs, id], ...conditions],
-    `ORDER BY occurredAtMs, id LIMIT 1 OFFSET ${OBSERVATION_PAGE_SIZE}`,
-  );
-  return boundary ? toCursor(boundary) : FIRST_PAGE_CURSOR;
-}
-
-/** After a write, the first page can overlap a page that was read before it. */
+/**
+ * Reads the page after `cursor`. Given `endCursor`, the page's earlier `olderCursor`, it ends there again
+ * whatever was added or deleted, unless that would more than double its size.
+ */
 export async function readObservationPage(
   sql: SqlExecutor,
   filter: ObservationFilter,
   cursor: ObservationCursor,
+  endCursor?: ObservationCursor,
 ): Promise<ObservationPage> {
+  const maxCount = endCursor ? 2 * OBSERVATION_PAGE_SIZE : OBSERVATION_PAGE_SIZE;
   const conditions = listFilterConditions(filter);
-  const matches = await selectMatches(
+  conditions.push(['(occurredAtMs, id) < (?, ?)', cursor.occurredAtMs, cursor.id]);
+  if (endCursor) conditions.push(['(occurredAtMs, id) >= (?, ?)', endCursor.occurredAtMs, endCursor.id]);
+
+  const matches = await observationTable.selectRecords(
     sql,
-    [['(occurredAtMs, id) < (?, ?)', cursor.occurredAtMs, cursor.id], ...conditions],
-    `ORDER BY occurredAtMs DESC, id DESC LIMIT ${OBSERVATION_PAGE_SIZE + 1}`,
+    `WHERE ${conditions.map(([condition]) => condition).join(' AND ')}
+     ORDER BY occurredAtMs DESC, id DESC LIMIT ${maxCount + 1}`,
+    conditions.flatMap(([, ...parameters]) => parameters),
   );
-  const observations = matches.slice(0, OBSERVATION_PAGE_SIZE);
+  const observations = matches.slice(0, maxCount);
   const oldestObservation = observations.at(-1);
-  return {
-    observations,
-    newerCursor: await findNewerCursor(sql, conditions, cursor),
-    olderCursor:
-      oldestObservation && matches.length > observations.length ? toCursor(oldestObservation) : null,
-  };
+  const hasMore = oldestObservation !== undefined && matches.length > maxCount;
+  return { observations, olderCursor: hasMore ? toCursor(oldestObservation) : (endCursor ?? null) };
 }

@@ -39,13 +39,7 @@ function SearchResults({
     <QueryBoundary query={pages.query}>
       {(items) =>
         items.length > 0 ? (
-          // A new key starts the results of each filter at the top.
-          <ObservationList
-            key={JSON.stringify(filter)}
-            items={items}
-            pages={pages}
-            onOpen={openObservation}
-          />
+          <ObservationList items={items} pages={pages} onOpen={openObservation} />
         ) : (
           <ScreenScrollView>
             <EmptyState
@@ -94,7 +88,11 @@ export function JournalSearchScreen({ route }: StackRouteProps<'JournalSearch'>)
           />
         </ScreenScrollView>
       ) : (
-        <SearchResults filter={appliedFilter} onClear={() => setFilter({})} />
+        <SearchResults
+          key={JSON.stringify(appliedFilter)}
+          filter={appliedFilter}
+          onClear={() => setFilter({})}
+        />
       )}
     </StackScreen>
   );
