@@ -11,14 +11,21 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// A query can finish between two awaited steps of a test, where React expects updates inside act().
-// Inside waitFor, which turns the flag off, act() keeps the commit from slipping past the wait's end.
-notifyManager.setNotifyFunction((notifyObserver) => {
+/** Also acts inside waitFor, which turns the flag off, so that no commit slips past the end of the wait. */
+function runInsideAct(update: () => void): void {
   const isActEnvironment: unknown = Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT');
   Reflect.set(globalThis, 'IS_REACT_ACT_ENVIRONMENT', true);
   try {
-    act(() => void notifyObserver());
+    act(() => void update());
   } finally {
     Reflect.set(globalThis, 'IS_REACT_ACT_ENVIRONMENT', isActEnvironment);
   }
+}
+
+// A query result or FlashList's first frame can arrive between two awaited steps of a test.
+notifyManager.setNotifyFunction(runInsideAct);
+// react-native-worklets replaces requestAnimationFrame when it is imported, so this waits for the imports.
+beforeAll(() => {
+  const requestFrame = globalThis.requestAnimationFrame;
+  globalThis.requestAnimationFrame = (callback) => requestFrame((time) => runInsideAct(() => callback(time)));
 });
