@@ -55,7 +55,7 @@ export const screenStates: ScreenState[] = [
     scenario: 'sample',
     async steps(user, text) {
       await openTrends(user, text);
-      await user.pressButton(text.trends.charts.showList);
+      await user.pressButton(new RegExp(`^${text.trends.charts.showList}, `));
     },
   },
   {

@@ -32,8 +32,8 @@ export function ComparisonPane({ photo }: { photo: TimelinePhoto }): ReactElemen
   const details = joinLabels(
     formatTime(getRecordedTime(occurredAt)),
     severity !== null && text.common.severityValue(severity),
+    ...symptoms,
   );
-  const symptomText = joinLabels(...symptoms);
 
   return (
     <View onLayout={handleLayout} style={styles.pane}>
@@ -54,17 +54,13 @@ export function ComparisonPane({ photo }: { photo: TimelinePhoto }): ReactElemen
         </View>
       </View>
       <Touchable
-        aria-label={joinLabels(date, details, symptomText)}
+        aria-label={joinLabels(date, details)}
         onPress={() => navigation.navigate('ObservationDetail', { observationId: observation.id })}
         style={styles.caption}
       >
         <AppText variant="row">{date}</AppText>
         <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
           {details}
-        </AppText>
-        {/* A space keeps the line, so that both photos have frames of the same height. */}
-        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-          {symptomText || '\u00a0'}
         </AppText>
       </Touchable>
     </View>

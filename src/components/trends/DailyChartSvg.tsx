@@ -16,7 +16,8 @@ import { ChartLabel } from './ChartLabel';
 
 const MAX_BAR_RADIUS = 3;
 /** How far the cursor extends beyond each side of its bar. */
-const CURSOR_MARGIN = 3;
+const CURSOR_MARGIN = 1.5;
+const ARROWHEAD_HALF_WIDTH = 3.5;
 
 interface DailyChartSvgProps {
   chart: DailyChart;
@@ -34,7 +35,7 @@ export function DailyChartSvg({ chart, metric, height, selectedBar }: DailyChart
   const { plot } = chart;
   const baselineY = plot.y + plot.height;
   return (
-    <Svg width={plot.x + plot.width + CURSOR_MARGIN} height={height}>
+    <Svg width={plot.x + plot.width + ARROWHEAD_HALF_WIDTH} height={height}>
       <Axes chart={chart} />
       <Cursor bar={selectedBar} plot={plot} />
       {chart.bars.map(({ range, value, ...rectangle }) => (
@@ -94,7 +95,10 @@ function Cursor({ bar, plot }: { bar: ChartBar; plot: Rectangle }): ReactElement
         fill={fill}
         opacity={0.14}
       />
-      <Path d={`M${bar.x + bar.width / 2} ${plot.y - 1}l-4 -5h8z`} fill={fill} />
+      <Path
+        d={`M${bar.x + bar.width / 2} ${plot.y - 1}l${-ARROWHEAD_HALF_WIDTH} -5h${2 * ARROWHEAD_HALF_WIDTH}z`}
+        fill={fill}
+      />
     </>
   );
 }

@@ -17,6 +17,8 @@ export interface StackHeaderProps {
   actions?: ReactNode;
   /** Stays fixed under the title, such as a `SearchField`. */
   subHeader?: ReactNode;
+  /** Lifts the width limit, to align with a full-width body. */
+  isFullWidth?: boolean;
 }
 
 export function StackHeader({
@@ -25,13 +27,14 @@ export function StackHeader({
   onBack,
   actions,
   subHeader,
+  isFullWidth = false,
 }: StackHeaderProps): ReactElement {
   const { common } = useLocalization().text;
   // The context is absent on the start-up and lock screens, which have no navigator.
   const navigation = useContext(NavigationContext);
   const handleBack = onBack ?? (() => navigation?.goBack());
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !isFullWidth && CONTENT_COLUMN_STYLE]}>
       <View style={styles.titleRow}>
         <View style={styles.side}>
           {leading === 'back' && <IconButton icon={ChevronLeft} label={common.back} onPress={handleBack} />}
@@ -56,7 +59,6 @@ export function StackHeader({
 
 const styles = StyleSheet.create({
   header: {
-    ...CONTENT_COLUMN_STYLE,
     gap: SPACING.cardGap,
     paddingHorizontal: SPACING.screen,
     paddingTop: SPACING.lg,

@@ -27,6 +27,7 @@ export function StackScreen({
         onBack={onBack}
         actions={actions}
         subHeader={subHeader}
+        isFullWidth={bodyProps.isFullWidth}
       />
       <ScreenBody {...bodyProps} hasFooter={Boolean(footer)} />
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}

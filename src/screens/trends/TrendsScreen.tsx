@@ -16,7 +16,6 @@ import { SPACING } from '../../theme/metrics';
 
 /** A subset of the report's presets, so that the same name means the same days in both. */
 const PRESETS: readonly RangePreset[] = ['last30Days', 'last90Days', 'lastYear'];
-const MAX_TWO_COLUMN_WIDTH = 1200;
 
 export function TrendsScreen(): ReactElement {
   const { trends, report } = useLocalization().text;
@@ -47,7 +46,7 @@ export function TrendsScreen(): ReactElement {
       }
     >
       <ScreenScrollView
-        contentContainerStyle={{ maxWidth: MAX_TWO_COLUMN_WIDTH, paddingBottom: SPACING.xl + insets.bottom }}
+        contentContainerStyle={{ maxWidth: '100%', paddingBottom: SPACING.xl + insets.bottom }}
       >
         <QueryBoundary query={summaryQuery}>{(summary) => <TrendsContent summary={summary} />}</QueryBoundary>
       </ScreenScrollView>

@@ -25,7 +25,7 @@ export const trends: Dictionary['trends'] = {
     valueRange: (lowest, highest) => `Werte von ${lowest} bis ${highest}`,
     moodValue: (mood, label) => `Stimmung ${mood} · ${label}`,
     openHint: 'Öffnet die Einträge',
-    showList: 'Als Liste',
+    showList: 'Liste',
     previous: 'Früher',
     next: 'Später',
   },

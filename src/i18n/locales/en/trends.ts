@@ -23,7 +23,7 @@ export const trends = {
     valueRange: (lowest: number, highest: number): string => `values from ${lowest} to ${highest}`,
     moodValue: (mood: number, label: string): string => `Mood ${mood} · ${label}`,
     openHint: 'Opens the observations',
-    showList: 'As a list',
+    showList: 'List',
     previous: 'Earlier',
     next: 'Later',
   },

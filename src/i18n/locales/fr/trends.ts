@@ -25,7 +25,7 @@ export const trends: Dictionary['trends'] = {
     valueRange: (lowest, highest) => `valeurs de ${lowest} à ${highest}`,
     moodValue: (mood, label) => `Humeur ${mood} · ${label}`,
     openHint: 'Ouvre les observations',
-    showList: 'En liste',
+    showList: 'Liste',
     previous: 'Plus tôt',
     next: 'Plus tard',
   },

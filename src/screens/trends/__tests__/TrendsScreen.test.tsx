@@ -66,7 +66,7 @@ describe('Trends', () => {
   it('lists the values of a chart as text, newest first', async () => {
     await openTrends();
 
-    await pressControl('As a list, Highest severity per day');
+    await pressControl('List, Highest severity per day');
 
     const rows = within(screen.getByTestId('sheet')).getAllByRole('button', { name: /January/ });
     expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
