@@ -74,6 +74,7 @@ export function ResultForm({ editorData, documentId }: ResultFormProps): ReactEl
         label={labels.fields.testName}
         placeholder={labels.placeholders.testName}
         suggestions={[...recordedTests.map((test) => test.testName), ...labels.commonTests]}
+        maxSuggestionCount={5}
         onSuggestionSelect={continueWithTest}
         autoCorrect={false}
         returnKeyType="next"

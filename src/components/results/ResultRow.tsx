@@ -34,29 +34,27 @@ export function ResultRow({ result, isInSeries = false }: ResultRowProps): React
   const title = isInSeries ? dateText : testName;
   const valueWithUnit = formatResultWithUnit(localization, result);
   const unit = formatUnit(result.unit);
-  const isValueTrailing = !hasLargeText && valueWithUnit.length <= MAX_TRAILING_VALUE_LENGTH;
+  const isValueLong = valueWithUnit.length > MAX_TRAILING_VALUE_LENGTH;
   const details = joinDetails(
     !isInSeries && dateText,
     sampleContext && text.results.sampleContexts[sampleContext],
     isInSeries && referenceRange && `${text.results.referenceRange} ${referenceRange}`,
     comment,
   );
-  const heading = isValueTrailing ? title : `${title}\n${valueWithUnit}`;
+  const sentence = isValueLong
+    ? joinLabels(title, valueWithUnit, details)
+    : joinLabels(title, details, valueWithUnit);
 
   return (
     <ListRow
-      title={heading}
+      title={isValueLong ? `${title}\n${valueWithUnit}` : title}
       subtitle={details}
-      accessibilityLabel={joinLabels(
-        heading,
-        details,
-        isValueTrailing && valueWithUnit,
-        documentId && text.results.hasDocument,
-      )}
+      value={hasLargeText && !isValueLong ? valueWithUnit : undefined}
+      accessibilityLabel={joinLabels(sentence, documentId && text.results.hasDocument)}
       trailing={
         <>
           {documentId !== null && <Icon icon={Paperclip} color="onSurfaceVariant" size={16} />}
-          {isValueTrailing && (
+          {!hasLargeText && !isValueLong && (
             <AppText variant="heading" align="right" isTabular style={styles.value}>
               {formatResultValue(localization, result)}
               {unit !== '' && <AppText variant="caption" color="onSurfaceVariant">{` ${unit}`}</AppText>}

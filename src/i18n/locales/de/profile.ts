@@ -26,7 +26,7 @@ export const profile: Dictionary['profile'] = {
   diagnoses: {
     systemicMastocytosis: 'Systemische Mastozytose',
     cutaneousMastocytosis: 'Kutane Mastozytose',
-    mcas: 'Mastzellaktivierungssyndrom (MCAS)',
+    mcas: 'Mastzell-Aktivierungssyndrom (MCAS)',
     other: 'Andere Diagnose',
   },
   noneRecorded: 'Nichts eingetragen',

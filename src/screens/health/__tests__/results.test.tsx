@@ -5,7 +5,13 @@ import { LOCALES } from '../../../../test/fakes/FakeLocaleSource';
 import { pickDate } from '../../../../test/pickDate';
 import { openTab, pressControl, renderApp, withServices } from '../../../../test/renderApp';
 import type { SeedRecords } from '../../../../test/seedRecords';
+import { en } from '../../../i18n/locales/en';
 import { loadResultList } from '../../../services/results/resultService';
+
+const DOCUMENT_RECORDS = {
+  attachments: [buildAttachment({ id: 'scanFile', ownerType: 'document', ownerId: 'scan' })],
+  documents: [buildDocument({ id: 'scan', attachmentId: 'scanFile', docDate: '2026-09-18' })],
+};
 
 async function openResults(records: SeedRecords = {}, device = createTestDevice()) {
   await renderApp({ device, records });
@@ -80,13 +86,7 @@ it('keeps the date for the next result of the same sample', async () => {
 });
 
 it('links a document', async () => {
-  const attachment = buildAttachment({ ownerType: 'document', ownerId: 'scan' });
-  const document = buildDocument({ id: 'scan', attachmentId: attachment.id });
-  const device = await openResults({
-    attachments: [attachment],
-    documents: [document],
-    results: [buildResult()],
-  });
+  const device = await openResults({ ...DOCUMENT_RECORDS, results: [buildResult()] });
   await pressControl(/^Tryptase/);
 
   await pressControl(/^More details/);
@@ -94,6 +94,34 @@ it('links a document', async () => {
   await pressControl(/^Bone scan/, 'radio');
 
   expect(await saveAndListResults(device)).toMatchObject([{ documentId: 'scan' }]);
+});
+
+it('starts a result from a document with its link and date', async () => {
+  await renderApp({ records: DOCUMENT_RECORDS });
+  await openTab('Care');
+  await openTab('Documents');
+  await pressControl(/^Bone scan/);
+  await pressControl(/Link a result/);
+
+  await pressControl('Add a new result');
+
+  expect(await screen.findByRole('button', { name: 'Document, Bone scan' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Date, .*18 Sep/ })).toBeOnTheScreen();
+});
+
+it('follows an unlink in the document viewer, and keeps what was typed', async () => {
+  const device = await openResults({ ...DOCUMENT_RECORDS, results: [buildResult({ documentId: 'scan' })] });
+  await pressControl(/^Tryptase/);
+  await fillFields({ Comment: 'Fasting' });
+  await pressControl('Open document');
+  await pressControl(/1 linked result/);
+
+  await pressControl(en.documents.results.unlink('Tryptase'));
+  await screen.findByText('Result unlinked');
+  await pressControl('Close');
+  await pressControl('Back');
+
+  expect(await saveAndListResults(device)).toMatchObject([{ documentId: null, comment: 'Fasting' }]);
 });
 
 it('deletes a result after confirmation', async () => {
