@@ -38,6 +38,17 @@ const withAndroidPrivacy: ConfigPlugin = (config) => {
   const configWithRules = withAndroidManifest(config, (modConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
     application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
+    // The PDF viewer's WebView would otherwise report to Google through Play services.
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      'android.webkit.WebView.MetricsOptOut',
+      'true',
+    );
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      'android.webkit.WebView.EnableSafeBrowsing',
+      'false',
+    );
     return modConfig;
   });
 

@@ -8,12 +8,7 @@ import type {
   PdfViewerEvent,
 } from '../../src/platform/pdfViewerProtocol';
 
-/** A fake PDF names its page count, or the failure that the page reports for it. */
-export function encodeFakePdf(outcome: number | PdfFailure = 1): Buffer {
-  return Buffer.from(`%PDF-1.4\n${typeof outcome === 'number' ? 'pages' : 'failure'} ${outcome}\n%%EOF`);
-}
-
-/** Answers like the viewer page, which e2e/pdfViewer.spec.ts tests with real files. */
+/** Answers like the viewer page, for files from `encodeFakePdf`. e2e/pdfViewer.spec.ts tests the real page. */
 export function FakePdfViewerFrame({
   ref,
   accessibilityLabel,

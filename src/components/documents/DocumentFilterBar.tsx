@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { DOCUMENT_CATEGORIES, type StoredDocument } from '../../domain/documents/document';
 import type { DocumentFilter } from '../../domain/documents/documentFilter';
 import { useLocalization } from '../../hooks/useLocalization';
 import { SPACING } from '../../theme/metrics';
 import { Chip } from '../ui/Chip';
-import { ChipGroup } from '../ui/ChipGroup';
 import { SearchField } from '../ui/fields/SearchField';
 
 interface DocumentFilterBarProps {
@@ -32,7 +31,15 @@ export function DocumentFilterBar({
         value={filter.query}
         onChangeText={(query) => onChange({ ...filter, query })}
       />
-      <ChipGroup role="radiogroup" accessibilityLabel={documents.editor.category}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={documents.editor.category}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.chipRow}
+        contentContainerStyle={styles.chips}
+      >
         {[null, ...categories].map((category) => (
           <Chip
             key={category ?? 'all'}
@@ -42,11 +49,14 @@ export function DocumentFilterBar({
             onPress={() => onChange({ ...filter, category })}
           />
         ))}
-      </ChipGroup>
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { gap: SPACING.cardGap, paddingTop: SPACING.xs },
+  // The row scrolls under the screen's padding, so that a cut chip shows that there are more.
+  chipRow: { marginHorizontal: -SPACING.screen },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.screen },
 });

@@ -36,6 +36,12 @@ export function DocumentList({
   const localization = useLocalization();
   const { documents } = localization.text;
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [documentCount, setDocumentCount] = useState(storedDocuments.length);
+  if (storedDocuments.length !== documentCount) {
+    setDocumentCount(storedDocuments.length);
+    // The filter could hide the document that was just added.
+    if (storedDocuments.length > documentCount) setFilter(EMPTY_FILTER);
+  }
   const matches = storedDocuments.filter(({ document }) => matchesFilter(document, filter));
   useAnnouncement(matches.length === 0 ? documents.noMatchTitle : undefined);
 

@@ -43,8 +43,10 @@ export function PdfViewerWebView({
       onShouldStartLoadWithRequest={({ url }) => isSamePage(url, pageUri)}
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}
+      fraudulentWebsiteWarningEnabled={false}
       // The page scrolls and zooms by itself, and its invisible text must stay over the drawn text.
       bounces={false}
+      overScrollMode="never"
       setBuiltInZoomControls={false}
       textZoom={100}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}

@@ -21,7 +21,7 @@ export const documents: Dictionary['documents'] = {
     editTitle: 'Dokument bearbeiten',
     file: 'Datei',
     fileHint: 'Ein PDF oder ein Bild, bis 20 MB.',
-    sources: { file: 'Datei wählen', camera: 'Foto machen', library: 'Foto wählen' },
+    sources: { file: 'Dateien', camera: 'Kamera', library: 'Fotos' },
     reading: 'Datei wird gelesen',
     preview: 'Vorschau',
     removeFile: 'Datei entfernen',

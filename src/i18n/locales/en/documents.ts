@@ -19,7 +19,7 @@ export const documents = {
     editTitle: 'Edit document',
     file: 'File',
     fileHint: 'A PDF or a picture, up to 20 MB.',
-    sources: { file: 'Choose a file', camera: 'Take a photo', library: 'Choose a photo' },
+    sources: { file: 'Files', camera: 'Camera', library: 'Photos' },
     reading: 'Reading the file',
     preview: 'Preview',
     removeFile: 'Remove the file',

@@ -21,7 +21,7 @@ export const documents: Dictionary['documents'] = {
     editTitle: 'Modifier le document',
     file: 'Fichier',
     fileHint: 'Un PDF ou une image, jusqu’à 20 Mo.',
-    sources: { file: 'Choisir un fichier', camera: 'Prendre une photo', library: 'Choisir une photo' },
+    sources: { file: 'Fichiers', camera: 'Appareil photo', library: 'Photos' },
     reading: 'Lecture du fichier',
     preview: 'Aperçu',
     removeFile: 'Retirer le fichier',

@@ -3,7 +3,7 @@ import './nativeTestSetup';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 
 import { expoShareSheet } from '../expoShareSheet';
-import { FILES_URI } from './fileSystemMock';
+import { File, FILES_URI, writeText } from './fileSystemMock';
 
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }));
 
@@ -25,5 +25,20 @@ describe('expoShareSheet', () => {
     jest.mocked(isAvailableAsync).mockResolvedValue(false);
 
     expect(await expoShareSheet.shareFile(REQUEST)).toBe('unavailable');
+  });
+
+  it('previews the private file with its type and title', async () => {
+    writeText(`${FILES_URI}/report.pdf`, '%PDF-');
+    const preview = jest.spyOn(File.prototype, 'preview');
+
+    await expoShareSheet.previewFile(REQUEST);
+
+    expect(preview).toHaveBeenCalledWith({ mimeType: 'application/pdf', title: 'Report' });
+  });
+
+  it('reports a device that has no viewer for the file', async () => {
+    jest.spyOn(File.prototype, 'canPreview').mockResolvedValueOnce(false);
+
+    expect(await expoShareSheet.previewFile(REQUEST)).toBe('unavailable');
   });
 });

@@ -97,6 +97,14 @@ export class FileHandle {
 }
 
 export class File extends Entry {
+  async canPreview(_options: object): Promise<boolean> {
+    return this.exists;
+  }
+
+  async preview(_options: object): Promise<void> {
+    requireCondition(this.exists, `${this.uri} does not exist`);
+  }
+
   readonly type = 'application/json';
   readonly name = path.posix.basename(this.uri);
   readonly extension = path.posix.extname(this.uri);
