@@ -54,11 +54,11 @@ describe('parseNumber', () => {
     expect(parseNumber('5,205', ',')).toEqual({ type: 'valid', value: 5.205 });
   });
 
-  it('reads back every formatted number unchanged', () => {
+  it('reads back every formatted number unchanged', async () => {
     const valueArbitrary = fc.double({ noNaN: true, noDefaultInfinity: true }).filter((value) => value !== 0);
     const localeArbitrary = fc.constantFrom(...Object.values(LOCALES));
 
-    fc.assert(
+    await fc.assert(
       fc.property(valueArbitrary, localeArbitrary, (value, locale) => {
         const text = createFormatter('en', locale).formatNumber(value);
         expect(parseNumber(text, locale.decimalSeparator)).toEqual({ type: 'valid', value });
@@ -67,8 +67,8 @@ describe('parseNumber', () => {
     );
   });
 
-  it('reads the grouped notation of any language in any locale', () => {
-    fc.assert(
+  it('reads the grouped notation of any language in any locale', async () => {
+    await fc.assert(
       fc.property(
         fc.integer({ min: -1e9, max: 1e9 }).map((hundredths) => hundredths / 100),
         fc.constantFrom('en-US', 'fr-FR', 'de-DE', 'sv-SE'),

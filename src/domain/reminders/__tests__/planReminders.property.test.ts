@@ -138,7 +138,7 @@ const parametersArbitrary = fc.constantFrom(...BASE_DATES).chain((baseDate) =>
   }),
 );
 
-function assertForEachScenario(checkScenario: (scenario: Scenario) => void): void {
+function assertForEachScenario(checkScenario: (scenario: Scenario) => void): Promise<void> {
   const property = fc.property(parametersArbitrary, (parameters) => {
     const { baseDate, zone, elapsedMinutes, maxPendingCount, treatments, appointmentHours } = parameters;
     setTimeZone(zone);
@@ -157,7 +157,7 @@ function assertForEachScenario(checkScenario: (scenario: Scenario) => void): voi
     };
     checkScenario({ baseDate, input });
   });
-  fc.assert(property, { seed: 20270328, numRuns: 200 });
+  return fc.assert(property, { seed: 20270328, numRuns: 200 });
 }
 
 function listAbsentDeliveries(deliveries: Delivery[], otherDeliveries: Delivery[]): Delivery[] {
@@ -165,24 +165,24 @@ function listAbsentDeliveries(deliveries: Delivery[], otherDeliveries: Delivery[
   return deliveries.filter(({ key, timeMs }) => timesByKey.get(key) !== timeMs);
 }
 
-it('delivers nothing that the reference lacks', () => {
-  assertForEachScenario((scenario) => {
+it('delivers nothing that the reference lacks', async () => {
+  await assertForEachScenario((scenario) => {
     const actualDeliveries = listActualDeliveries(scenario, planReminders(scenario.input));
 
     expect(listAbsentDeliveries(actualDeliveries, listExpectedDeliveries(scenario))).toEqual([]);
   });
 });
 
-it('delivers nothing twice', () => {
-  assertForEachScenario((scenario) => {
+it('delivers nothing twice', async () => {
+  await assertForEachScenario((scenario) => {
     const keys = listActualDeliveries(scenario, planReminders(scenario.input)).map(({ key }) => key);
 
     expect(new Set(keys).size).toBe(keys.length);
   });
 });
 
-it('omits a delivery only after a refresh reminder', () => {
-  assertForEachScenario((scenario) => {
+it('omits a delivery only after a refresh reminder', async () => {
+  await assertForEachScenario((scenario) => {
     const plan = planReminders(scenario.input);
 
     const omissions = listAbsentDeliveries(
@@ -194,8 +194,8 @@ it('omits a delivery only after a refresh reminder', () => {
   });
 });
 
-it('postpones the refresh reminder when the app is opened in answer to it', () => {
-  assertForEachScenario(({ input }) => {
+it('postpones the refresh reminder when the app is opened in answer to it', async () => {
+  await assertForEachScenario(({ input }) => {
     const refreshTimeMs = getRefreshTimeMs(planReminders(input));
     if (refreshTimeMs === Infinity) return;
 
@@ -205,8 +205,8 @@ it('postpones the refresh reminder when the app is opened in answer to it', () =
   });
 });
 
-it('stays within the limit, with distinct identifiers', () => {
-  assertForEachScenario(({ input }) => {
+it('stays within the limit, with distinct identifiers', async () => {
+  await assertForEachScenario(({ input }) => {
     const identifiers = planReminders(input).map(({ identifier }) => identifier);
 
     expect(identifiers.length).toBeLessThanOrEqual(input.maxPendingCount);
@@ -214,8 +214,8 @@ it('stays within the limit, with distinct identifiers', () => {
   });
 });
 
-it('plans no dated reminder for a recorded dose', () => {
-  assertForEachScenario(({ input }) => {
+it('plans no dated reminder for a recorded dose', async () => {
+  await assertForEachScenario(({ input }) => {
     const listDatedDoses = (plan: Reminder[]): { treatmentId: string; scheduledFor: string }[] =>
       plan.flatMap(({ subject }) =>
         subject.type === 'dose' && subject.date !== null
