@@ -6,6 +6,11 @@ function openCare(user: PreviewUser, text: Dictionary): Promise<void> {
   return user.openTab(text.common.tabs.Care);
 }
 
+async function openLoadedAppointments(user: PreviewUser, text: Dictionary): Promise<void> {
+  await openCare(user, text);
+  await user.findControl('button', text.care.appointments.add);
+}
+
 async function openDoctors(user: PreviewUser, text: Dictionary): Promise<void> {
   await openCare(user, text);
   await user.openTab(text.care.sections.doctors);
@@ -17,9 +22,9 @@ async function openAppointment(user: PreviewUser, text: Dictionary, title: strin
 }
 
 export const screenStates: ScreenState[] = [
-  { name: 'appointments-empty', scenario: 'empty', steps: openCare },
-  { name: 'appointments', scenario: 'sample', steps: openCare },
-  { name: 'appointments-long-text', scenario: 'long-text', steps: openCare },
+  { name: 'appointments-empty', scenario: 'empty', steps: openLoadedAppointments },
+  { name: 'appointments', scenario: 'sample', steps: openLoadedAppointments },
+  { name: 'appointments-long-text', scenario: 'long-text', steps: openLoadedAppointments },
   { name: 'appointments-loading', scenario: 'sample,slow-reads', steps: openCare },
   { name: 'appointments-error', scenario: 'sample,failing-reads', steps: openCare },
   {
@@ -93,6 +98,7 @@ export const screenStates: ScreenState[] = [
     async steps(user, text) {
       await openAppointment(user, text, 'Haematology follow-up');
       await user.pressButton(text.care.appointments.edit);
+      await user.findControl('textbox', text.care.preparation.itemLabel(3));
     },
   },
   {

@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string | number>({
   const [trackWidth, setTrackWidth] = useState(windowWidth - 2 * SPACING.screen);
   const labels = options.map((option) => option.label);
   const longestLabelWidth = estimateTextWidth(labels, LABEL_FONT_SIZE * fontScale);
-  const hasEqualWidths = longestLabelWidth * options.length <= trackWidth;
+  const hasEqualWidths = (longestLabelWidth + 2 * SPACING.xs) * options.length <= trackWidth;
 
   return (
     <View

@@ -39,6 +39,17 @@ describe('editor', () => {
     expect(screen.getByLabelText('Place')).toHaveDisplayValue('Room 12');
   });
 
+  it('keeps the tick of an item when another is removed', async () => {
+    const prepItems = [...startedVisit.prepItems, { id: 'scan', text: 'Bring the scan', done: true }];
+    await openCheckUp({ appointments: [{ ...futureVisit, prepItems }] });
+    await pressControl('Edit appointment');
+
+    await pressControl('Remove Question or item 1');
+    await pressControl('Save');
+
+    expect(await screen.findByText('1 of 1 done')).toBeOnTheScreen();
+  });
+
   it('warns when the reminder time has passed', async () => {
     await openEditor();
 
