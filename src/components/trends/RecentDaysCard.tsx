@@ -7,11 +7,12 @@ import { useHasObservations } from '../../hooks/trends/useHasObservations';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { SPACING } from '../../theme/metrics';
+import { MIN_TOUCH_TARGET, SPACING } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { joinLabels } from '../ui/joinLabels';
+import { Touchable } from '../ui/Touchable';
 import { RecentDaysChart } from './RecentDaysChart';
 
 const RECENT_DAY_COUNT = 14;
@@ -32,14 +33,12 @@ export function RecentDaysCard(): ReactElement | null {
       coverage(summary.entryDayCount, summary.days.length),
       summary.highestSeverity !== null && highestSeverity(summary.highestSeverity),
     );
+  const openTrends = (): void => navigation.navigate('Trends');
 
+  // The chart is outside the button, whose name would otherwise have to repeat every label of the chart.
   return (
-    <Card
-      accessibilityLabel={joinLabels(title, text.trends.title, description)}
-      onPress={() => navigation.navigate('Trends')}
-      style={styles.card}
-    >
-      <View style={styles.header}>
+    <Card style={styles.card}>
+      <Touchable aria-label={joinLabels(title, text.trends.title)} onPress={openTrends} style={styles.header}>
         <AppText variant="section" style={styles.title}>
           {title}
         </AppText>
@@ -49,15 +48,25 @@ export function RecentDaysCard(): ReactElement | null {
           </AppText>
           <Icon icon={ChevronRight} color="onSurfaceVariant" size={18} />
         </View>
-      </View>
-      <RecentDaysChart days={summary?.days ?? []} />
+      </Touchable>
+      <Touchable role="img" aria-label={description ?? title} tabIndex={-1} onPress={openTrends}>
+        <RecentDaysChart days={summary?.days ?? []} />
+      </Touchable>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingVertical: 14 },
-  header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, paddingLeft: SPACING.xs },
+  card: { gap: 0, paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, paddingBottom: 14 },
+  header: {
+    minHeight: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    alignContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    paddingLeft: SPACING.xs,
+  },
   title: { flexGrow: 1, flexShrink: 1 },
   link: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });
