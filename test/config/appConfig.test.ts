@@ -118,6 +118,15 @@ describe('Android', () => {
     );
   });
 
+  it('turns off the WebView’s usage metrics and Safe Browsing', () => {
+    expect(nativeConfig.android.manifest.manifest.application?.[0]?.['meta-data']).toEqual(
+      expect.arrayContaining([
+        { $: { 'android:name': 'android.webkit.WebView.MetricsOptOut', 'android:value': 'true' } },
+        { $: { 'android:name': 'android.webkit.WebView.EnableSafeBrowsing', 'android:value': 'false' } },
+      ]),
+    );
+  });
+
   it('opts out of backups', () => {
     expect(nativeConfig.android.manifest.manifest.application?.[0]?.$).toMatchObject({
       'android:allowBackup': 'false',

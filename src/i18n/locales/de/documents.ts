@@ -59,22 +59,22 @@ export const documents: Dictionary['documents'] = {
     message: 'Die Datei wird aus Mastlight entfernt. Das lässt sich nicht rückgängig machen.',
     resultsKept: (count) =>
       count === 1
-        ? 'Das verknüpfte Ergebnis bleibt erhalten.'
-        : `Die ${count} verknüpften Ergebnisse bleiben erhalten.`,
+        ? 'Der verknüpfte Wert bleibt erhalten.'
+        : `Die ${count} verknüpften Werte bleiben erhalten.`,
     done: 'Dokument gelöscht',
   },
   results: {
-    title: 'Verknüpfte Ergebnisse',
-    count: (count) => (count === 1 ? '1 verknüpftes Ergebnis' : `${count} verknüpfte Ergebnisse`),
-    prompt: 'Ergebnis verknüpfen',
-    none: 'Verknüpfen Sie ein Ergebnis, um dieses Dokument über den Wert wiederzufinden.',
-    add: 'Neues Ergebnis hinzufügen',
-    link: 'Gespeichertes Ergebnis verknüpfen',
+    title: 'Verknüpfte Werte',
+    count: (count) => (count === 1 ? '1 verknüpfter Wert' : `${count} verknüpfte Werte`),
+    prompt: 'Wert verknüpfen',
+    none: 'Verknüpfen Sie einen Wert, um dieses Dokument über ihn wiederzufinden.',
+    add: 'Neuen Wert hinzufügen',
+    link: 'Gespeicherten Wert verknüpfen',
     unlink: (name) => `Verknüpfung mit ${name} lösen`,
-    linked: 'Ergebnis verknüpft',
+    linked: 'Wert verknüpft',
     unlinked: 'Verknüpfung gelöst',
     search: 'Nach Untersuchung suchen',
-    noCandidates: 'Es wurde kein Ergebnis ohne Dokument gefunden.',
+    noCandidates: 'Es wurde kein Wert ohne Dokument gefunden.',
   },
   sharing: {
     unavailable: 'Dieses Gerät kann keine Dateien teilen. Die Datei liegt hier:',
