@@ -80,9 +80,10 @@ export const screenStates: ScreenState[] = [
   createExportState('export-no-sharing', 'sample,no-handlers', (user, text) =>
     user.pressButton(text.common.share),
   ),
-  createExportState('export-saved', 'sample', (user, text) =>
-    user.pressButton(text.backup.export.saveToDirectory),
-  ),
+  createExportState('export-saved', 'sample', async (user, text) => {
+    await user.pressButton(text.backup.export.saveToDirectory);
+    await user.revealText(text.backup.export.savedTitle);
+  }),
   { name: 'import', scenario: 'empty', steps: openImport },
   { name: 'import-summary', scenario: 'empty', steps: (user, text) => chooseBackup(user, text) },
   { name: 'import-confirm', scenario: 'sample', steps: openConfirmation },

@@ -103,7 +103,7 @@ export class JsonStreamParser {
         token.value = JSON.parse(this.literals.pop() ?? '') as string;
         break;
       case TokenType.COLON:
-        this.path[this.path.length - 1] = String(this.previousToken?.value as string);
+        this.path[this.path.length - 1] = String(this.previousToken?.value);
         break;
       case TokenType.LEFT_BRACE:
       case TokenType.LEFT_BRACKET:

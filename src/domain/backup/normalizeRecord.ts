@@ -3,6 +3,7 @@ import { isJsonObject } from './backupFormat';
 import { normalizeTimestamp } from './normalizeTimestamp';
 
 const TIMESTAMP_FIELDS = new Set(['occurredAt', 'startsAt', 'takenAt', 'createdAt', 'updatedAt']);
+const LOCAL_TIME_PATTERN = /^(.{10})[T ](.{5})(:[0-5]\d(\.\d+)?)?$/;
 
 const allowedValuesBySchema = new WeakMap<AnySchema, unknown[]>();
 
@@ -23,7 +24,7 @@ function getEnumKey(text: string): string {
 function normalizeText(schema: AnySchema, text: string, fieldName: string): unknown {
   if (text === '' && schema.spec.nullable && !schema.isValidSync(text)) return null;
   if (TIMESTAMP_FIELDS.has(fieldName)) return normalizeTimestamp(text);
-  if (fieldName === 'scheduledFor') return text.replace(/^(.{16}):[0-5]\d(\.\d+)?$/, '$1');
+  if (fieldName === 'scheduledFor') return text.replace(LOCAL_TIME_PATTERN, '$1T$2');
 
   const allowedValues = getAllowedValues(schema);
   if (allowedValues.length === 0 || allowedValues.includes(text)) return text;

@@ -3,8 +3,8 @@ import type { FileStore } from '../../platform/FileStore';
 import { createId } from '../createId';
 import { TEMPORARY_DIRECTORY } from '../files/filePaths';
 
-/** Small enough that parsing one chunk of records does not freeze the UI. */
-export const CHUNK_BYTES = 96 * 1024;
+/** Small enough that one chunk of records does not freeze the UI, and that little memory outlives a chunk. */
+export const CHUNK_BYTES = 48 * 1024;
 
 export function createWorkingDirectoryPath(): string {
   return `${TEMPORARY_DIRECTORY}/${createId()}`;
