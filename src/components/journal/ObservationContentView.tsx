@@ -1,8 +1,10 @@
+import Repeat from 'lucide-react-native/icons/repeat';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getRecordedDate, getRecordedTime } from '../../domain/time/timestamp';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { ObservationWithPhotos } from '../../services/observations/observationService';
 import { SPACING } from '../../theme/metrics';
 import { ObservationDoses } from '../medicines/ObservationDoses';
@@ -11,16 +13,23 @@ import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { joinLabels } from '../ui/joinLabels';
+import type { LabeledAction } from '../ui/LabeledAction';
 import { Notice } from '../ui/Notice';
 import { SectionHeader } from '../ui/SectionHeader';
 import { ObservationFacts } from './ObservationFacts';
 import { PhotoGrid } from './PhotoGrid';
 
-function LabelSection({ title, labels }: { title: string; labels: string[] }): ReactElement | null {
+interface LabelSectionProps {
+  title: string;
+  labels: string[];
+  action?: LabeledAction;
+}
+
+function LabelSection({ title, labels, action }: LabelSectionProps): ReactElement | null {
   if (labels.length === 0) return null;
   return (
     <>
-      <SectionHeader title={title} />
+      <SectionHeader title={title} action={action} />
       <ChipGroup>
         {labels.map((label, labelIndex) => (
           <Chip key={labelIndex} label={label} />
@@ -33,6 +42,7 @@ function LabelSection({ title, labels }: { title: string; labels: string[] }): R
 /** Every field that the observation has, for a scrolling screen body. */
 export function ObservationContentView({ observation, photos }: ObservationWithPhotos): ReactElement {
   const { text, formatDate, formatTime } = useLocalization();
+  const navigation = useAppNavigation();
   const { occurredAt, symptoms, triggers, seriousEvents, notes } = observation;
   return (
     <>
@@ -49,7 +59,15 @@ export function ObservationContentView({ observation, photos }: ObservationWithP
         />
       )}
       <ObservationFacts observation={observation} />
-      <LabelSection title={text.journal.symptoms} labels={symptoms} />
+      <LabelSection
+        title={text.journal.symptoms}
+        labels={symptoms}
+        action={{
+          label: text.journal.detail.logAgain,
+          icon: Repeat,
+          onPress: () => navigation.navigate('ObservationEditor', { symptoms }),
+        }}
+      />
       <LabelSection title={text.journal.triggers} labels={triggers} />
       {photos.length > 0 && (
         <>

@@ -1,14 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Repeat from 'lucide-react-native/icons/repeat';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDeleteObservation } from '../../hooks/journal/useDeleteObservation';
 import { useObservation } from '../../hooks/journal/useObservations';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { SPACING } from '../../theme/metrics';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { QueryBoundary } from '../ui/QueryBoundary';
@@ -49,23 +46,11 @@ export function ObservationDetail({ observationId, onDeleted }: ObservationDetai
       }
       footer={
         observation && (
-          <View style={styles.buttons}>
-            {observation.symptoms.length > 0 && (
-              <Button
-                variant="secondary"
-                icon={Repeat}
-                label={journal.detail.logAgain}
-                onPress={() => navigation.navigate('ObservationEditor', { symptoms: observation.symptoms })}
-                style={styles.button}
-              />
-            )}
-            <Button
-              icon={Pencil}
-              label={common.edit}
-              onPress={() => navigation.navigate('ObservationEditor', { observationId })}
-              style={styles.button}
-            />
-          </View>
+          <Button
+            icon={Pencil}
+            label={common.edit}
+            onPress={() => navigation.navigate('ObservationEditor', { observationId })}
+          />
         )
       }
     >
@@ -75,8 +60,3 @@ export function ObservationDetail({ observationId, onDeleted }: ObservationDetai
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
-});

@@ -26,12 +26,12 @@ const ObservationFields = memo(function ObservationFields({
       <SymptomsField control={control} labelSources={labelSources} />
       <SeverityField control={control} />
       <MoodField control={control} />
+      <PhotosField {...photosProps} />
       <Controller
         control={control}
         name="treatmentIds"
         render={({ field }) => <MedicinesTakenField value={field.value} onChange={field.onChange} />}
       />
-      <PhotosField {...photosProps} />
       <NotesField control={control} />
       <MoreDetailsSection control={control} labelSources={labelSources} />
     </>
