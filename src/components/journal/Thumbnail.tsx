@@ -23,13 +23,7 @@ export function Thumbnail({ attachment, size }: ThumbnailProps): ReactElement {
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
       {uri ? (
-        <Image
-          source={{ uri }}
-          cachePolicy="memory"
-          recyclingKey={uri}
-          alt=""
-          style={StyleSheet.absoluteFill}
-        />
+        <Image source={{ uri }} cachePolicy="memory" recyclingKey={uri} style={StyleSheet.absoluteFill} />
       ) : (
         isError && <Icon icon={ImageOff} color="onSurfaceVariant" />
       )}

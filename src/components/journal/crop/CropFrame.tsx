@@ -85,7 +85,7 @@ export function CropFrame({
       <Image
         source={{ uri }}
         cachePolicy="memory"
-        alt=""
+        accessibilityLabel=""
         onLoad={({ source }) => onImageLoad(source)}
         style={[styles.image, imageBox]}
       />
