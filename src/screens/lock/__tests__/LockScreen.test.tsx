@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
 import { BackHandler, Platform } from 'react-native';
 import { buildProfile } from '../../../../test/builders';
 import { createTestDevice } from '../../../../test/createTestDevice';
@@ -10,6 +11,9 @@ const PROFILE = buildProfile({
   emergencyContacts: [{ name: 'Sam', phone: '+442079460123' }],
 });
 
+/** The tab view behind the lock sets its state 32 ms after it mounts, which must happen inside `act`. */
+const TAB_VIEW_UPDATE_DELAY_MS = 50;
+
 async function launchLocked(shouldShowEmergencyCardWhenLocked: boolean, profile: Profile) {
   const device = createTestDevice();
   device.authenticator.isOwnerPresent = false;
@@ -17,6 +21,7 @@ async function launchLocked(shouldShowEmergencyCardWhenLocked: boolean, profile:
     device,
     records: { profile, settings: { isAppLockEnabled: true, shouldShowEmergencyCardWhenLocked } },
   });
+  await act(() => setTimeout(TAB_VIEW_UPDATE_DELAY_MS));
   return device;
 }
 
