@@ -13,6 +13,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { joinLabels } from '../ui/joinLabels';
+import { Touchable } from '../ui/Touchable';
 import { ResultChart } from './ResultChart';
 
 /** The rows of the series screen give the older values. */
@@ -54,28 +55,40 @@ export function SeriesCard({ results, onPress }: SeriesCardProps): ReactElement 
     sampleContext === 'reaction' && text.results.sampleContexts.reaction,
   );
 
-  return (
-    <Card
-      onPress={onPress}
-      accessibilityLabel={joinLabels(testName, value, caption, describeChart(localization, numericResults))}
-    >
-      <View>
-        <View style={styles.titleRow}>
-          <AppText variant="row" style={styles.title}>
-            {testName}
-          </AppText>
-          {onPress && <Icon icon={ChevronRight} color="onSurfaceVariant" />}
-        </View>
-        <View style={styles.figureRow}>
-          <AppText variant="title" isTabular style={styles.figurePart}>
-            {value}
-          </AppText>
-          <AppText variant="caption" color="onSurfaceVariant" style={styles.figurePart}>
-            {caption}
-          </AppText>
-        </View>
+  const summaryLabel = joinLabels(testName, value, caption);
+  const summary = (
+    <>
+      <View style={styles.titleRow}>
+        <AppText variant="row" style={styles.title}>
+          {testName}
+        </AppText>
+        {onPress && <Icon icon={ChevronRight} color="onSurfaceVariant" />}
       </View>
-      <ResultChart results={numericResults} />
+      <View style={styles.figureRow}>
+        <AppText variant="title" isTabular style={styles.figurePart}>
+          {value}
+        </AppText>
+        <AppText variant="caption" color="onSurfaceVariant" style={styles.figurePart}>
+          {caption}
+        </AppText>
+      </View>
+    </>
+  );
+
+  return (
+    <Card>
+      {onPress ? (
+        <Touchable aria-label={summaryLabel} onPress={onPress}>
+          {summary}
+        </Touchable>
+      ) : (
+        <View accessible role="group" aria-label={summaryLabel}>
+          {summary}
+        </View>
+      )}
+      <View accessible role="img" aria-label={describeChart(localization, numericResults)}>
+        <ResultChart results={numericResults} />
+      </View>
     </Card>
   );
 }

@@ -144,13 +144,26 @@ it('asks before discarding an edited result', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-it('opens each value of a chart as a row', async () => {
-  const reactionResult = buildResult({ value: 86, takenOn: '2026-11-03', sampleContext: 'reaction' });
-  await openResults({ results: [buildResult(), reactionResult] });
+describe('with two values of one test', () => {
+  const results = [
+    buildResult(),
+    buildResult({ value: 86, takenOn: '2026-11-03', sampleContext: 'reaction' }),
+  ];
 
-  await pressControl(/Chart.*12.5 µg\/L, 4 Jan 2027; 86 µg\/L, 3 Nov 2026, During a reaction$/);
+  it('describes the chart in text', async () => {
+    await openResults({ results });
 
-  expect(
-    await screen.findByRole('button', { name: '3 Nov 2026, During a reaction, 86 µg/L' }),
-  ).toBeOnTheScreen();
+    const name = /12.5 µg\/L, 4 Jan 2027; 86 µg\/L, 3 Nov 2026, During a reaction$/;
+    expect(await screen.findByRole('img', { name })).toBeOnTheScreen();
+  });
+
+  it('opens each value of the chart as a row', async () => {
+    await openResults({ results });
+
+    await pressControl('Tryptase, 12.5, µg/L · 4 Jan 2027');
+
+    expect(
+      await screen.findByRole('button', { name: '3 Nov 2026, During a reaction, 86 µg/L' }),
+    ).toBeOnTheScreen();
+  });
 });
