@@ -26,12 +26,14 @@ export function hasPendingReminder(appointment: Appointment, currentTime: Date):
   return status === 'upcoming' && reminderMinutes !== null && !isReminderTimePast(appointment, currentTime);
 }
 
+type ReminderFields = Pick<Appointment, 'startsAt' | 'reminderMinutes'>;
+
+export function getReminderTime({ startsAt, reminderMinutes }: ReminderFields): Date | null {
+  return reminderMinutes === null ? null : new Date(toEpochMs(startsAt) - reminderMinutes * MINUTE_MS);
+}
+
 /** False for an appointment without a reminder. */
-export function isReminderTimePast(
-  { startsAt, reminderMinutes }: Pick<Appointment, 'startsAt' | 'reminderMinutes'>,
-  currentTime: Date,
-): boolean {
-  return (
-    reminderMinutes !== null && toEpochMs(startsAt) - reminderMinutes * MINUTE_MS <= currentTime.getTime()
-  );
+export function isReminderTimePast(appointment: ReminderFields, currentTime: Date): boolean {
+  const reminderTime = getReminderTime(appointment);
+  return reminderTime !== null && reminderTime <= currentTime;
 }

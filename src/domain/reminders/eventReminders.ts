@@ -1,6 +1,6 @@
 import type { Appointment } from '../appointments/appointment';
+import { getReminderTime } from '../appointments/appointmentTime';
 import { shiftDate, toInstant } from '../time/localDate';
-import { toEpochMs } from '../time/timestamp';
 import { EXPIRY_WARNING_DAYS } from '../treatments/expiry';
 import { isTreatmentCurrent, type Treatment } from '../treatments/treatment';
 import type { DatedReminder } from './reminder';
@@ -9,12 +9,12 @@ const EXPIRY_REMINDER_TIME = '09:00';
 
 /** Includes reminders whose time has passed. */
 export function listAppointmentReminders(appointment: Appointment): DatedReminder[] {
-  const { id, status, startsAt, reminderMinutes } = appointment;
-  if (status !== 'upcoming' || reminderMinutes === null) return [];
+  const reminderTime = getReminderTime(appointment);
+  if (appointment.status !== 'upcoming' || reminderTime === null) return [];
   return [
     {
-      identifier: `appointment:${id}`,
-      trigger: { type: 'date', date: new Date(toEpochMs(startsAt) - reminderMinutes * 60_000) },
+      identifier: `appointment:${appointment.id}`,
+      trigger: { type: 'date', date: reminderTime },
       subject: { type: 'appointment', appointment },
     },
   ];
