@@ -29,12 +29,12 @@ function parseInChunks(json, chunkByteCount, isStreamed = false) {
   return result;
 }
 
-it('reads the same value as JSON.parse, wherever the chunks end', () => {
+it('reads the same value as JSON.parse, wherever the chunks end', async () => {
   const valueArbitrary = fc.array(
     fc.oneof(fc.jsonValue({ maxDepth: 3 }), fc.dictionary(textArbitrary, textArbitrary)),
   );
 
-  fc.assert(
+  await fc.assert(
     fc.property(valueArbitrary, fc.integer({ min: 1, max: 20 }), (value, chunkByteCount) => {
       const json = JSON.stringify(value);
       expect(parseInChunks(json, chunkByteCount).root).toEqual(JSON.parse(json));
@@ -43,8 +43,8 @@ it('reads the same value as JSON.parse, wherever the chunks end', () => {
   );
 });
 
-it('streams a string in pieces that join to its text, wherever an escape is cut', () => {
-  fc.assert(
+it('streams a string in pieces that join to its text, wherever an escape is cut', async () => {
+  await fc.assert(
     fc.property(textArbitrary, fc.integer({ min: 1, max: 20 }), (text, chunkByteCount) => {
       const { root, prefix } = parseInChunks(escapeNonAscii(JSON.stringify({ text })), chunkByteCount, true);
       expect(prefix + root.text).toBe(text);
