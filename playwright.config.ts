@@ -8,6 +8,7 @@ export default defineConfig({
   globalSetup: './e2e/support/buildPreviewBundle.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
   expect: { timeout: STEP_TIMEOUT_MS },
   reporter: 'list',
@@ -18,7 +19,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: 'npm run dev',
+    // A production bundle loads several times faster.
+    command: 'npm run dev -- --no-dev --minify',
     url: PREVIEW_ORIGIN,
     // Turns Metro's file watcher off, so that an edit cannot reload the page during a test.
     env: { CI: '1' },

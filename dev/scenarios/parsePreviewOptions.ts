@@ -4,7 +4,7 @@ import {
   type Language,
   type ThemePreference,
 } from '../../src/domain/settings/settings';
-import { isLocalTime, type LocalTime } from '../../src/domain/time/localDate';
+import { isLocalDate, isLocalTime, type LocalDate, type LocalTime } from '../../src/domain/time/localDate';
 import {
   DATA_SET_NAMES,
   FAILURE_NAMES,
@@ -28,6 +28,8 @@ export interface PreviewOptions {
   language?: Language;
   /** The time of day at which the app's clock starts. */
   time?: LocalTime;
+  /** The day of `time`; today by default. */
+  date?: LocalDate;
 }
 
 export function parseChoice<Choice extends string>(
@@ -46,13 +48,18 @@ function parseCount(value: string): number {
   return Number(value);
 }
 
+function parseDate(value: string): LocalDate {
+  if (!isLocalDate(value)) throw new Error(`date must have the form YYYY-MM-DD, received ${value}`);
+  return value;
+}
+
 function parseTime(value: string): LocalTime {
   if (!isLocalTime(value)) throw new Error(`time must have the form HH:mm, received ${value}`);
   return value;
 }
 
 export function parsePreviewOptions(query: string): PreviewOptions {
-  const { scenario, count, theme, language, time } = Object.fromEntries(new URLSearchParams(query));
+  const { scenario, count, theme, language, time, date } = Object.fromEntries(new URLSearchParams(query));
   const names = scenario
     ? scenario.split(',').map((name) => parseChoice('scenario', name, SCENARIO_NAMES))
     : [];
@@ -65,5 +72,6 @@ export function parsePreviewOptions(query: string): PreviewOptions {
     theme: theme ? parseChoice('theme', theme, THEME_PREFERENCES) : undefined,
     language: language ? parseChoice('language', language, LANGUAGES) : undefined,
     time: time ? parseTime(time) : undefined,
+    date: date ? parseDate(date) : undefined,
   };
 }

@@ -21,7 +21,7 @@ function getSettingChanges({ theme, language, isLocked }: PreviewOptions): Parti
 /** Stores the scenario's records and settings, then resolves to the services that the app starts with. */
 export async function prepareScenario(options: PreviewOptions): Promise<DeviceServices> {
   const storage = options.isPersistent ? await openPersistentStorage() : createTransientStorage();
-  const device = createBrowserServices(storage, createClock(options.time));
+  const device = createBrowserServices(storage, createClock(options.time, options.date));
 
   const services = await openStorage(device);
   if (options.dataSetName !== 'empty') await seedDataSet(services, storage.blobStore, options);

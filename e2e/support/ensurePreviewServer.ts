@@ -13,7 +13,7 @@ function isServerListening(): Promise<boolean> {
 
 async function startServer(): Promise<void> {
   // CI turns Metro's file watcher off.
-  const server = spawnPreviewServer(['--max-workers', '1'], {
+  const server = spawnPreviewServer(['--no-dev', '--minify', '--max-workers', '2'], {
     stdio: ['ignore', 'ignore', 'ignore'],
     env: { ...process.env, CI: '1' },
   });

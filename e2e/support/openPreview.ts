@@ -15,7 +15,7 @@ export const BASE_CONTEXT_OPTIONS = {
 } satisfies BrowserContextOptions;
 
 /** The preview's query parameters. `scenario` is a comma-separated list, such as `sample,offline`. */
-export interface PreviewQuery extends Pick<PreviewOptions, 'theme' | 'language' | 'time'> {
+export interface PreviewQuery extends Pick<PreviewOptions, 'theme' | 'language' | 'time' | 'date'> {
   scenario?: string;
   count?: number;
 }

@@ -1,4 +1,5 @@
 import { notifyManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { act } from 'react';
 import 'react-native-gesture-handler/jestSetup';
 
@@ -10,6 +11,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// The default of one second is too short for the whole app on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 /** Also acts inside waitFor, which turns the flag off, so that no commit slips past the end of the wait. */
 function runInsideAct(update: () => void): void {
