@@ -16,6 +16,6 @@ export interface PdfRequest {
 export interface PdfPrinter {
   /** Never settles when the renderer runs out of memory, so callers apply a timeout. */
   createPdf(request: PdfRequest): Promise<void>;
-  /** Opens the system print dialog for a `FileStore` path. Resolves on cancel too. */
+  /** Opens the system print dialog for a `FileStore` path. Resolves on cancel too, and on Android at once. */
   printPdf(path: string): Promise<void>;
 }

@@ -8,7 +8,8 @@ async function renderPdf({ html, page, outputPath }: PdfRequest): Promise<void> 
   const { width, height, margin } = page;
   // The default is US Letter with no margins. iOS reads `margins`; Android reads the `@page` rule.
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  const { uri } = await printToFileAsync({ html, width, height, margins });
+  // Without `textZoom`, Android's WebView applies the system font scale, and fixed layouts overflow.
+  const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
   await moveToPrivateFile(uri, outputPath);
 }
 

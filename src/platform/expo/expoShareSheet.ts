@@ -1,4 +1,5 @@
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { ShareSheet } from '../ShareSheet';
 import { getPrivateFile } from './privateFiles';
@@ -8,8 +9,10 @@ export const expoShareSheet: ShareSheet = {
     if (!(await isAvailableAsync())) {
       return 'unavailable';
     }
+    // iOS appends the preferred extension of a declared type: `scan.jpg` would become `scan.jpg.jpeg`.
+    const typeOptions = Platform.OS === 'android' && { mimeType };
     // Without `anchor`, expo-sharing attaches the iPad popover to the bottom centre of the screen.
-    await shareAsync(getPrivateFile(path).uri, { mimeType, dialogTitle: title });
+    await shareAsync(getPrivateFile(path).uri, { ...typeOptions, dialogTitle: title });
     return 'closed';
   },
 

@@ -5,6 +5,8 @@ import { hasErrorCode, runFileWrite } from './nativeErrors';
 import { deleteIfExists, getPrivateFile } from './privateFiles';
 
 const CHUNK_BYTE_COUNT = 1024 * 1024;
+/** Android 9 has no type for `.json`. The default, `text/plain`, would make the provider append `.txt`. */
+const FALLBACK_MIME_TYPE = 'application/octet-stream';
 
 async function pickDirectory(): Promise<Directory | null> {
   try {
@@ -23,7 +25,7 @@ function createUniqueFile(directory: Directory, sourceFile: File): File {
   const { name, extension, type } = sourceFile;
   if (Platform.OS === 'android') {
     // A document's URI cannot be derived from its name; the provider numbers a duplicate itself.
-    return directory.createFile(name, type);
+    return directory.createFile(name, type || FALLBACK_MIME_TYPE);
   }
   const baseName = name.slice(0, name.length - extension.length);
   let file = new File(directory, name);

@@ -38,7 +38,6 @@ export function trackSystemDialogs(device: DeviceServices): SystemDialogTracker 
       ...device,
       authenticator: trackMethods(device.authenticator, ['authenticateOwner']),
       filePicker: trackMethods(device.filePicker, ['pickDocument', 'pickBackupFiles', 'saveToDirectory']),
-      pdfPrinter: trackMethods(device.pdfPrinter, ['printPdf']),
       photoSource: trackMethods(device.photoSource, ['takePhoto', 'pickPhotos']),
       scheduler: trackMethods(device.scheduler, ['requestPermission', 'requestExactAlarms']),
       shareSheet: trackMethods(device.shareSheet, ['shareFile']),

@@ -15,7 +15,7 @@ beforeEach(() => {
 });
 
 describe('expoPdfPrinter', () => {
-  it('passes the page size and margins, and no format', async () => {
+  it('passes the page size, the margins and a fixed text zoom, and no format', async () => {
     await expoPdfPrinter.createPdf(REQUEST);
 
     expect(printToFileAsync).toHaveBeenCalledWith({
@@ -23,6 +23,7 @@ describe('expoPdfPrinter', () => {
       width: 595,
       height: 842,
       margins: { top: 36, right: 36, bottom: 36, left: 36 },
+      textZoom: 100,
     });
   });
 

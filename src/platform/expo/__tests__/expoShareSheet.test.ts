@@ -1,6 +1,7 @@
 import './nativeTestSetup';
 
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { expoShareSheet } from '../expoShareSheet';
 import { File, FILES_URI, writeText } from './fileSystemMock';
@@ -10,13 +11,13 @@ jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(), shareAsync: jest
 const REQUEST = { path: 'report.pdf', mimeType: 'application/pdf', title: 'Report' };
 
 describe('expoShareSheet', () => {
-  it('shares the private file with its type and title', async () => {
+  it('shares the private file with its title, and with its type only on Android', async () => {
     jest.mocked(isAvailableAsync).mockResolvedValue(true);
 
     await expoShareSheet.shareFile(REQUEST);
 
     expect(shareAsync).toHaveBeenCalledWith(`${FILES_URI}/report.pdf`, {
-      mimeType: 'application/pdf',
+      mimeType: Platform.OS === 'android' ? 'application/pdf' : undefined,
       dialogTitle: 'Report',
     });
   });

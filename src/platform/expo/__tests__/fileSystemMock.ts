@@ -67,8 +67,9 @@ export class Directory extends Entry {
     disk.directories.add(this.uri);
   }
 
-  /** Numbers a duplicate name, as an Android document provider does. */
-  createFile(name: string): File {
+  /** Numbers a duplicate name and appends `.txt` without a `mimeType`, as an Android document provider does. */
+  createFile(requestedName: string, mimeType: string | null): File {
+    const name = mimeType ? requestedName : `${requestedName}.txt`;
     const file = new File(this, new File(this, name).exists ? name.replace('.', ' (1).') : name);
     file.create();
     return file;
@@ -105,7 +106,8 @@ export class File extends Entry {
     requireCondition(this.exists, `${this.uri} does not exist`);
   }
 
-  readonly type = 'application/json';
+  /** Android 9 reports no type for `.json`. */
+  readonly type = null;
   readonly name = path.posix.basename(this.uri);
   readonly extension = path.posix.extname(this.uri);
 
