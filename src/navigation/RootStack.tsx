@@ -36,7 +36,12 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator
       initialRouteName="Tabs"
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      screenOptions={{
+        headerShown: false,
+        // From iOS 26 a swipe anywhere goes back by default, which takes the drag from charts and zoomed photos.
+        fullScreenGestureEnabled: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+      }}
     >
       {Object.entries(SCREENS).map(([name, component]) => (
         <Stack.Screen key={name} name={name as keyof StackRoutes} component={component as ComponentType} />

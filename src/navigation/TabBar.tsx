@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
+import { TAB_LIST_PROPS } from '../components/ui/tabListProps';
 import { Touchable } from '../components/ui/Touchable';
 import { useIsTablet } from '../hooks/useIsTablet';
 import { useLocalization } from '../hooks/useLocalization';
@@ -33,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     : [styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }];
 
   return (
-    <View role="tablist" style={barStyle}>
+    <View {...TAB_LIST_PROPS} style={barStyle}>
       {state.routes.map((route, routeIndex) => {
         const tabName = route.name as keyof typeof TAB_ICONS;
         const isFocused = routeIndex === state.index;

@@ -5,6 +5,7 @@ import type { Theme } from '../../theme/themes';
 import { estimateTextWidth } from '../../theme/typography';
 import { useStyles } from '../../theme/useTheme';
 import { AppText } from './AppText';
+import { TAB_LIST_PROPS } from './tabListProps';
 import { Touchable } from './Touchable';
 
 const LABEL_FONT_SIZE = 14;
@@ -36,7 +37,7 @@ export function SegmentedControl<Value extends string | number>({
 
   return (
     <View
-      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      {...(role === 'tab' ? TAB_LIST_PROPS : { role: 'radiogroup' })}
       aria-label={accessibilityLabel}
       onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
       style={styles.track}

@@ -12,6 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useFocusedFieldScroll } from '../../../hooks/useFocusedFieldScroll';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/themes';
@@ -19,7 +20,7 @@ import { useStyles } from '../../../theme/useTheme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { ScreenFooter } from '../ScreenFooter';
-import { ScreenScrollView } from '../ScreenScrollView';
+import { FOCUSED_FIELD_MARGIN, ScreenScrollView } from '../ScreenScrollView';
 import { CONTENT_COLUMN_STYLE } from '../surfaceStyles';
 import { Backdrop } from './Backdrop';
 
@@ -49,6 +50,7 @@ export function SheetPanel({
   const styles = useStyles(createStyles);
   const { text } = useLocalization();
   const insets = useSafeAreaInsets();
+  const { scrollRef, handleLayout } = useFocusedFieldScroll(FOCUSED_FIELD_MARGIN);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = usePanGesture({
@@ -101,7 +103,9 @@ export function SheetPanel({
             </GestureDetector>
             {subHeader ? <View style={styles.subHeader}>{subHeader}</View> : null}
             <ScreenScrollView
+              ref={scrollRef}
               isKeyboardAware={false}
+              onLayout={handleLayout}
               contentContainerStyle={{
                 gap: SPACING.md,
                 paddingBottom: SPACING.xl + (footer ? 0 : insets.bottom),
