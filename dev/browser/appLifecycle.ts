@@ -8,6 +8,8 @@ export const appLifecycle: AppLifecycle = {
     document.body.dataset.ready = 'true';
   },
   setAppSwitcherHidden() {},
+  isRestartRequired: () => false,
+  restartApp: () => location.reload(),
   subscribeToStatus(listener) {
     const reportStatus = (): void => listener(document.hidden ? 'background' : 'active');
     document.addEventListener('visibilitychange', reportStatus);

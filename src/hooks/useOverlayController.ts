@@ -28,6 +28,9 @@ export interface OverlayController {
 
 export const OverlayContext = createContext<OverlayController | null>(null);
 
+/** True while a sheet or dialog is open. */
+export const HasOpenLayerContext = createContext(false);
+
 export function useOverlayController(): OverlayController {
   return useRequiredContext(OverlayContext, 'OverlayContext');
 }

@@ -7,6 +7,10 @@ export interface AppLifecycle {
   hideSplashScreen(): void;
   /** Blanks the app switcher's preview on Android, which captures it before a cover can be drawn. */
   setAppSwitcherHidden(isHidden: boolean): void;
+  /** True when the time zone has changed in a way that `Date` follows only after `restartApp`. */
+  isRestartRequired(): boolean;
+  /** Starts a new JavaScript runtime. Whatever is not stored is lost. */
+  restartApp(): void;
   /** Returns the unsubscribe function. */
   subscribeToStatus(listener: (status: AppStatus) => void): () => void;
 }

@@ -9,6 +9,7 @@ import { RootStack } from '../navigation/RootStack';
 import type { Services } from '../services/Services';
 import { useTheme } from '../theme/useTheme';
 import { AppLockGate } from './AppLockGate';
+import { IdleRestarter } from './IdleRestarter';
 import { ReminderProvider } from './ReminderProvider';
 
 const IMPORT_STATE: InitialState = { routes: [{ name: 'Tabs' }, { name: 'Import' }] };
@@ -37,6 +38,7 @@ export function MainApp({ services, shouldOpenImport }: MainAppProps): ReactElem
               <ReminderProvider>
                 <RootStack />
               </ReminderProvider>
+              <IdleRestarter />
             </OverlayProvider>
           </AppLockGate>
         </NavigationContainer>

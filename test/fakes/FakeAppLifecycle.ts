@@ -4,6 +4,8 @@ export class FakeAppLifecycle implements AppLifecycle {
   readonly appVersion = '1.0.0';
   isSplashScreenVisible = true;
   isAppSwitcherHidden = false;
+  hasStaleTimeZone = false;
+  restartCount = 0;
   private readonly listeners = new Set<(status: AppStatus) => void>();
 
   hideSplashScreen(): void {
@@ -12,6 +14,15 @@ export class FakeAppLifecycle implements AppLifecycle {
 
   setAppSwitcherHidden(isHidden: boolean): void {
     this.isAppSwitcherHidden = isHidden;
+  }
+
+  isRestartRequired(): boolean {
+    return this.hasStaleTimeZone;
+  }
+
+  restartApp(): void {
+    this.hasStaleTimeZone = false;
+    this.restartCount += 1;
   }
 
   subscribeToStatus(listener: (status: AppStatus) => void): () => void {

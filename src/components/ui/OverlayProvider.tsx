@@ -1,6 +1,11 @@
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OverlayContext, type OverlayController, type ToastOptions } from '../../hooks/useOverlayController';
+import {
+  HasOpenLayerContext,
+  OverlayContext,
+  type OverlayController,
+  type ToastOptions,
+} from '../../hooks/useOverlayController';
 import { ConfirmDialog } from './overlay/ConfirmDialog';
 import { Toast } from './overlay/Toast';
 
@@ -30,7 +35,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
     <OverlayContext value={controller}>
       <View style={styles.root}>
         <View collapsable={false} aria-hidden={layersById.size > 0} style={styles.root}>
-          {children}
+          <HasOpenLayerContext value={layersById.size > 0}>{children}</HasOpenLayerContext>
         </View>
         {[...layersById].map(([id, content], layerIndex) => (
           <View

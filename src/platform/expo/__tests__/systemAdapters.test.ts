@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, AppState, Platform } from 'react-native';
 
 import { expoAppLifecycle } from '../expoAppLifecycle';
+import { expoClock } from '../expoClock';
 import { expoHaptics } from '../expoHaptics';
 import { expoPreferenceStore } from '../expoPreferenceStore';
 import { expoSystemAppearance } from '../expoSystemAppearance';
@@ -24,6 +25,16 @@ describe('expoAppLifecycle', () => {
     (['inactive', 'unknown', 'background'] as const).forEach((status) => emitStatus(status));
 
     expect(listener.mock.calls).toEqual([['inactive'], ['background']]);
+  });
+
+  it('requires no restart in the time zone of the launch', () => {
+    expect(expoAppLifecycle.isRestartRequired()).toBe(false);
+  });
+
+  it('requires a restart in another time zone', () => {
+    jest.spyOn(expoClock, 'getTimeZone').mockReturnValueOnce('Asia/Tokyo');
+
+    expect(expoAppLifecycle.isRestartRequired()).toBe(true);
   });
 });
 
