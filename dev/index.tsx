@@ -1,12 +1,14 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
-import { browserComponents } from './browser/browserComponents';
+import { createBrowserComponents } from './browser/createBrowserComponents';
 import { parsePreviewOptions } from './scenarios/parsePreviewOptions';
 import { prepareScenario } from './scenarios/prepareScenario';
 
 async function startPreview(): Promise<void> {
-  const services = await prepareScenario(parsePreviewOptions(location.search));
-  registerRootComponent(() => <App services={services} components={browserComponents} />);
+  const options = parsePreviewOptions(location.search);
+  const services = await prepareScenario(options);
+  const components = createBrowserComponents(options.fontScale);
+  registerRootComponent(() => <App services={services} components={components} />);
 }
 
 startPreview().catch((error: unknown) => {

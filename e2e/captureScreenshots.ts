@@ -5,7 +5,7 @@ import { ensurePreviewServer } from './support/ensurePreviewServer';
 import { BASE_CONTEXT_OPTIONS, STEP_TIMEOUT_MS } from './support/openPreview';
 import { parseCaptureOptions } from './support/parseCaptureOptions';
 import { listScreenStates, openScreenState, type AreaScreenState } from './support/screenStates';
-import { applyVariant, VARIANTS, type VariantName } from './support/variants';
+import { applyVariant, VARIANTS, type Variant, type VariantName } from './support/variants';
 import { waitUntilIdle } from './support/waitUntilIdle';
 import { writeContactSheets, type Screenshot } from './support/writeContactSheets';
 
@@ -16,12 +16,12 @@ const MAX_MESSAGE_LENGTH = 400;
 const { filters, variantNames, language, scale } = parseCaptureOptions();
 const printedMessages = new Set<string>();
 
-/** Variants share a page load unless they differ in the stored theme or in how the steps navigate. */
+/** Variants share a page load unless they differ in the stored theme, the text size or how the steps navigate. */
 function groupVariantsByPageLoad(): VariantName[][] {
   const groups = new Map<string, VariantName[]>();
   for (const variantName of variantNames) {
-    const { theme, isTablet } = VARIANTS[variantName];
-    const groupKey = `${theme === 'highContrast'}/${isTablet}`;
+    const { theme, fontScale, isTablet }: Variant = VARIANTS[variantName];
+    const groupKey = `${theme === 'highContrast'}/${fontScale}/${isTablet}`;
     groups.set(groupKey, [...(groups.get(groupKey) ?? []), variantName]);
   }
   return [...groups.values()];

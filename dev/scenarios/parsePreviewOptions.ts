@@ -14,6 +14,7 @@ import {
 } from './scenarioNames';
 
 const SCENARIO_NAMES = [...DATA_SET_NAMES, ...FAILURE_NAMES, LOCKED_SCENARIO_NAME];
+const FONT_SCALES = ['1', '1.3', '1.5', '2'];
 const DEFAULT_OBSERVATION_COUNT = 50_000;
 
 export interface PreviewOptions {
@@ -26,6 +27,8 @@ export interface PreviewOptions {
   observationCount: number;
   theme?: ThemePreference;
   language?: Language;
+  /** The system's text size; 1 by default. */
+  fontScale: number;
   /** The time of day at which the app's clock starts. */
   time?: LocalTime;
   /** The day of `time`; today by default. */
@@ -59,7 +62,9 @@ function parseTime(value: string): LocalTime {
 }
 
 export function parsePreviewOptions(query: string): PreviewOptions {
-  const { scenario, count, theme, language, time, date } = Object.fromEntries(new URLSearchParams(query));
+  const { scenario, count, theme, language, fontScale, time, date } = Object.fromEntries(
+    new URLSearchParams(query),
+  );
   const names = scenario
     ? scenario.split(',').map((name) => parseChoice('scenario', name, SCENARIO_NAMES))
     : [];
@@ -71,6 +76,7 @@ export function parsePreviewOptions(query: string): PreviewOptions {
     observationCount: count ? parseCount(count) : DEFAULT_OBSERVATION_COUNT,
     theme: theme ? parseChoice('theme', theme, THEME_PREFERENCES) : undefined,
     language: language ? parseChoice('language', language, LANGUAGES) : undefined,
+    fontScale: fontScale ? Number(parseChoice('fontScale', fontScale, FONT_SCALES)) : 1,
     time: time ? parseTime(time) : undefined,
     date: date ? parseDate(date) : undefined,
   };

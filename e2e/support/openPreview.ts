@@ -18,6 +18,7 @@ export const BASE_CONTEXT_OPTIONS = {
 export interface PreviewQuery extends Pick<PreviewOptions, 'theme' | 'language' | 'time' | 'date'> {
   scenario?: string;
   count?: number;
+  fontScale?: number;
 }
 
 /** Resolves when the app has hidden its splash screen. An empty query opens the persistent storage. */

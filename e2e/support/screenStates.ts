@@ -49,7 +49,13 @@ export async function openScreenState(
 ): Promise<void> {
   const theme = variant.theme === 'highContrast' ? variant.theme : undefined;
   await applyVariant(page, variant);
-  await openPreview(page, { scenario, theme, time: START_TIME, date: START_DATE });
+  await openPreview(page, {
+    scenario,
+    theme,
+    fontScale: variant.fontScale,
+    time: START_TIME,
+    date: START_DATE,
+  });
   await steps?.(new PreviewUser(page), { en, fr, de }[language]);
   await waitUntilIdle(page);
 }

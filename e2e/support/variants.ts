@@ -8,6 +8,7 @@ interface Device {
 
 export interface Variant extends Device {
   theme: 'light' | 'dark' | 'highContrast';
+  fontScale?: number;
 }
 
 export const PHONE: Device = {
@@ -33,6 +34,7 @@ export const VARIANTS = {
   small: { ...SMALL_PHONE, theme: 'light' },
   // Shows what a phone reaches by scrolling.
   tall: { ...PHONE, viewport: { width: 390, height: 1700 }, theme: 'light' },
+  'large-text': { ...SMALL_PHONE, viewport: { width: 320, height: 1700 }, theme: 'light', fontScale: 2 },
   'tablet-portrait': { ...TABLET, theme: 'light' },
   'tablet-landscape': { ...TABLET, viewport: { width: 1180, height: 820 }, theme: 'dark' },
 } satisfies Record<string, Variant>;

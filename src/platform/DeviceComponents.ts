@@ -1,4 +1,5 @@
 import type { ComponentType, Ref } from 'react';
+import type { TextInputInstance, TextInputProps, TextProps } from 'react-native';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -37,8 +38,17 @@ export interface PdfViewerFrameProps {
   onCrash: () => void;
 }
 
+/** Text that follows the system's text size, up to its `maxFontSizeMultiplier`. */
+export interface ScaledText {
+  Text: ComponentType<TextProps>;
+  TextInput: ComponentType<TextInputProps & { ref?: Ref<TextInputInstance> }>;
+  /** 1 at the default text size. */
+  getFontScale(): number;
+}
+
 /** The components that exist only on a phone. */
 export interface DeviceComponents {
   dateTimePicker: DateTimePicker;
   PdfViewerFrame: ComponentType<PdfViewerFrameProps>;
+  scaledText: ScaledText;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { toInstant, toLocalDate, toLocalTime } from '../../src/domain/time/localDate';
 import type { DateTimePickerProps, DeviceComponents } from '../../src/platform/DeviceComponents';
+import { nativeScaledText } from '../../src/platform/expo/nativeScaledText';
 import { FakePdfViewerFrame } from './FakePdfViewerFrame';
 
 /** A text input that takes `YYYY-MM-DD` or `HH:mm`. */
@@ -26,6 +27,7 @@ function FakeDateTimePicker({
 export function createFakeComponents(platform: string): DeviceComponents {
   return {
     PdfViewerFrame: FakePdfViewerFrame,
+    scaledText: nativeScaledText,
     dateTimePicker: {
       presentation: platform === 'android' ? 'dialog' : 'inline',
       Component: FakeDateTimePicker,

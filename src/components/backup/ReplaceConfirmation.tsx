@@ -4,10 +4,10 @@ import { listContentCounts } from '../../domain/backup/listContentCounts';
 import { useRecordCounts } from '../../hooks/backup/useBackupStatus';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { TypedConfirmationSheet } from '../more/TypedConfirmationSheet';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { QueryBoundary } from '../ui/QueryBoundary';
+import { TypedConfirmationSheet } from '../ui/TypedConfirmationSheet';
 
 interface ReplaceConfirmationProps {
   onConfirm: () => void;

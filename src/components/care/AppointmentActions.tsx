@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Appointment, AppointmentStatus } from '../../domain/appointments/appointment';
 import { useDeleteAppointment, useSetAppointmentStatus } from '../../hooks/care/useAppointments';
-import { useConfirmedDelete } from '../../hooks/care/useConfirmedDelete';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToast } from '../../hooks/useToast';

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDeleteDoctor, useDoctor } from '../../hooks/care/useDoctors';
-import { useConfirmedDelete } from '../../hooks/care/useConfirmedDelete';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SPACING } from '../../theme/metrics';
@@ -12,11 +12,11 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
+import { RecordFallbackScreen } from '../ui/RecordFallbackScreen';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StackScreen } from '../ui/StackScreen';
 import { AppointmentList } from './AppointmentList';
 import { DoctorContactCard } from './DoctorContactCard';
-import { RecordFallbackScreen } from './RecordFallbackScreen';
 
 interface DoctorDetailProps {
   doctorId: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Attachment } from '../../domain/attachments/attachment';
-import { useLayoutSize } from '../../hooks/journal/useLayoutSize';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { MIN_TOUCH_TARGET, SPACING } from '../../theme/metrics';

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-nat
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Attachment } from '../../domain/attachments/attachment';
 import { clampValue } from '../../domain/attachments/zoom';
-import { useLayoutSize } from '../../hooks/journal/useLayoutSize';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useLocalization } from '../../hooks/useLocalization';
 import { SPACING } from '../../theme/metrics';
 import { IconButton } from '../ui/IconButton';

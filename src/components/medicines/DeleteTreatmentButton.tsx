@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import type { Treatment } from '../../domain/treatments/treatment';
-import { useConfirmedDelete } from '../../hooks/care/useConfirmedDelete';
 import { useDeleteTreatment } from '../../hooks/medicines/useTreatments';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete';
 import { useLocalization } from '../../hooks/useLocalization';
 import { Button } from '../ui/Button';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Polyline, Text as SvgText } from 'react-native-svg';
 import { calculateResultChart } from '../../domain/results/resultChart';
 import type { NumericResult } from '../../domain/results/resultSeries';
-import { useLayoutSize } from '../../hooks/journal/useLayoutSize';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useLocalization } from '../../hooks/useLocalization';
 import { SPACING } from '../../theme/metrics';
 import { estimateTextWidth, TEXT_STYLES } from '../../theme/typography';

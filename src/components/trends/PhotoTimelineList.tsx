@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { listTimelineItems, type TimelineItem, type TimelinePhoto } from '../../domain/trends/photoTimeline';
-import { useViewWidth } from '../../hooks/trends/useViewWidth';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useViewWidth } from '../../hooks/useViewWidth';
 import { SPACING } from '../../theme/metrics';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TimelineCell } from './TimelineCell';
@@ -30,7 +31,7 @@ export function PhotoTimelineList({
 }: PhotoTimelineListProps): ReactElement {
   const { formatDate } = useLocalization();
   const [listWidth, handleLayout] = useViewWidth();
-  const minCellSize = MIN_CELL_SIZES[useIsTablet() ? 'tablet' : 'phone'] * useWindowDimensions().fontScale;
+  const minCellSize = MIN_CELL_SIZES[useIsTablet() ? 'tablet' : 'phone'] * useFontScale();
   // Each column counts the gap after it, which the last one lacks.
   const availableWidth = listWidth - 2 * SPACING.screen + CELL_GAP;
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(availableWidth / (minCellSize + CELL_GAP)));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
+import { useDevice } from '../../hooks/useDevice';
 import { MAX_FONT_SCALE } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
 import { FONT_FAMILIES, TEXT_STYLES, type FontWeight, type TextVariant } from '../../theme/typography';
@@ -30,6 +31,7 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const { Text } = useDevice().scaledText;
   return (
     <Text
       role={isHeading ? 'heading' : undefined}

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
 import { estimateTextWidth, TEXT_STYLES } from '../../theme/typography';
@@ -36,7 +37,8 @@ export function BarList({
   color = 'appointment',
 }: BarListProps): ReactElement {
   const { colors } = useTheme();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
+  const fontScale = useFontScale();
   const [listWidth, setListWidth] = useState(windowWidth - 4 * SPACING.screen);
   const labels = items.map((item) => item.label);
   const valueTexts = items.map((item) => item.valueText);

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
 import { estimateTextWidth } from '../../theme/typography';
@@ -29,7 +30,8 @@ export function SegmentedControl<Value extends string | number>({
   accessibilityLabel,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles(createStyles);
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
+  const fontScale = useFontScale();
   const [trackWidth, setTrackWidth] = useState(windowWidth - 2 * SPACING.screen);
   const labels = options.map((option) => option.label);
   const longestLabelWidth = estimateTextWidth(labels, LABEL_FONT_SIZE * fontScale);

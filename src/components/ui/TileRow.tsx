@@ -1,5 +1,6 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { SPACING } from '../../theme/metrics';
 
 interface TileRowProps {
@@ -10,7 +11,7 @@ interface TileRowProps {
 
 /** Lays tiles out in equal widths and heights. */
 export function TileRow({ children, minTileWidth = 88 }: TileRowProps): ReactElement {
-  const flexBasis = minTileWidth * useWindowDimensions().fontScale;
+  const flexBasis = minTileWidth * useFontScale();
   const tiles = Children.toArray(children).filter(isValidElement);
   return (
     <View style={styles.row}>

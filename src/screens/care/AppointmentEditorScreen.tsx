@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppointmentForm } from '../../components/care/AppointmentForm';
-import { RecordFallbackScreen } from '../../components/care/RecordFallbackScreen';
+import { RecordFallbackScreen } from '../../components/ui/RecordFallbackScreen';
 import { createNewFormValues, toAppointmentFormValues } from '../../domain/appointments/appointmentForm';
 import { useAppointment } from '../../hooks/care/useAppointments';
 import { useLocalization } from '../../hooks/useLocalization';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { DoctorForm } from '../../components/care/DoctorForm';
-import { RecordFallbackScreen } from '../../components/care/RecordFallbackScreen';
+import { RecordFallbackScreen } from '../../components/ui/RecordFallbackScreen';
 import { useDoctor } from '../../hooks/care/useDoctors';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { StackRouteProps } from '../../navigation/routes';

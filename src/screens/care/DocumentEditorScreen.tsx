@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { RecordFallbackScreen } from '../../components/care/RecordFallbackScreen';
 import { DocumentForm } from '../../components/documents/DocumentForm';
+import { RecordFallbackScreen } from '../../components/ui/RecordFallbackScreen';
 import { useDocument } from '../../hooks/documents/useDocuments';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { StackRouteProps } from '../../navigation/routes';

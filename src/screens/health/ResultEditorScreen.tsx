@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { RecordFallbackScreen } from '../../components/care/RecordFallbackScreen';
 import { ResultForm } from '../../components/results/ResultForm';
+import { RecordFallbackScreen } from '../../components/ui/RecordFallbackScreen';
 import { useResultEditorData } from '../../hooks/results/useResults';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { StackRouteProps } from '../../navigation/routes';

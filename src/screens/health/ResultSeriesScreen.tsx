@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { RecordFallbackScreen } from '../../components/care/RecordFallbackScreen';
 import { ResultRows } from '../../components/results/ResultRows';
 import { SeriesCard } from '../../components/results/SeriesCard';
+import { RecordFallbackScreen } from '../../components/ui/RecordFallbackScreen';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { useSeriesResults } from '../../hooks/results/useResults';

@@ -1,7 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
-import { RecordFallbackScreen } from '../../components/care/RecordFallbackScreen';
 import { DeleteTreatmentButton } from '../../components/medicines/DeleteTreatmentButton';
 import { TreatmentActions } from '../../components/medicines/TreatmentActions';
 import { TreatmentChain } from '../../components/medicines/TreatmentChain';
@@ -12,6 +11,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
+import { RecordFallbackScreen } from '../../components/ui/RecordFallbackScreen';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { StackScreen } from '../../components/ui/StackScreen';
 import {

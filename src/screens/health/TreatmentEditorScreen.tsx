@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { RecordFallbackScreen } from '../../components/care/RecordFallbackScreen';
 import { TreatmentForm } from '../../components/medicines/editor/TreatmentForm';
+import { RecordFallbackScreen } from '../../components/ui/RecordFallbackScreen';
 import { isTreatmentCurrent, type Treatment } from '../../domain/treatments/treatment';
 import { createBlankTreatment, createRestartedTreatment } from '../../domain/treatments/treatmentForm';
 import { useTreatment } from '../../hooks/medicines/useTreatments';

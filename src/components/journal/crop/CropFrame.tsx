@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { moveBounds, moveEdge, type CropBounds } from '../../../domain/attachments/crop';
 import { fitSize, type Point, type Size } from '../../../domain/attachments/zoom';
-import { useLayoutSize } from '../../../hooks/journal/useLayoutSize';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { MIN_TOUCH_TARGET, RADIUS } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/themes';
 import { useStyles } from '../../../theme/useTheme';

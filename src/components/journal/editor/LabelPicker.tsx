@@ -11,7 +11,7 @@ import { ChipGroup } from '../../ui/ChipGroup';
 import { InputBox } from '../../ui/fields/InputBox';
 import { IconButton } from '../../ui/IconButton';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { ToggleChip } from '../ToggleChip';
+import { ToggleChip } from '../../ui/ToggleChip';
 import { VocabularySheet, type LabelGroup } from './VocabularySheet';
 
 const MAX_MATCH_COUNT = 4;

@@ -12,7 +12,7 @@ import { ChipGroup } from '../../ui/ChipGroup';
 import { Field } from '../../ui/fields/Field';
 import { FoldedSection } from '../../ui/FoldedSection';
 import { joinLabels } from '../../ui/joinLabels';
-import { ToggleChip } from '../ToggleChip';
+import { ToggleChip } from '../../ui/ToggleChip';
 import { DurationField } from './DurationField';
 import type { FieldControl } from './FieldControl';
 import { LabelPicker } from './LabelPicker';

@@ -5,7 +5,7 @@ import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { Field } from '../../ui/fields/Field';
 import { Sheet } from '../../ui/Sheet';
-import { ToggleChip } from '../ToggleChip';
+import { ToggleChip } from '../../ui/ToggleChip';
 
 export interface LabelGroup {
   title: string;

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { startTransition, useOptimistic, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInputInstance, type TextInputProps } from 'react-native';
+import { useDevice } from '../../../hooks/useDevice';
 import { MAX_FONT_SCALE } from '../../../theme/metrics';
 import { TEXT_STYLES } from '../../../theme/typography';
 import { useTheme } from '../../../theme/useTheme';
@@ -31,6 +32,7 @@ export function InputBox({
   ...inputProps
 }: InputBoxProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const { TextInput } = useDevice().scaledText;
   const [isFocused, setIsFocused] = useState(false);
   // In a sheet, `value` arrives one commit after the keystroke; the stale value would move the caret.
   const [displayedValue, setDisplayedValue] = useOptimistic(value);

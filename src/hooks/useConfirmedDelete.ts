@@ -1,8 +1,8 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useConfirm } from '../useConfirm';
-import { useErrorToast } from '../useErrorToast';
-import { useLocalization } from '../useLocalization';
-import { useToast } from '../useToast';
+import { useConfirm } from './useConfirm';
+import { useErrorToast } from './useErrorToast';
+import { useLocalization } from './useLocalization';
+import { useToast } from './useToast';
 
 type ConfirmDelete = (recordId: string, question: { title: string; message: string }) => Promise<void>;
 

@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { isSameLabel } from '../../domain/text/labels';
 import { useLocalization } from '../../hooks/useLocalization';
-import { Button } from '../ui/Button';
-import { TextField } from '../ui/fields/TextField';
-import { Sheet } from '../ui/Sheet';
+import { Button } from './Button';
+import { TextField } from './fields/TextField';
+import { Sheet } from './Sheet';
 
 interface TypedConfirmationSheetProps {
   title: string;

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { Chip } from '../ui/Chip';
+import { Chip } from './Chip';
 
 interface ToggleChipProps {
   label: string;

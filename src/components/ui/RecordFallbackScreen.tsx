@@ -1,8 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { EmptyState } from '../ui/EmptyState';
-import { QueryBoundary } from '../ui/QueryBoundary';
-import { StackScreen } from '../ui/StackScreen';
+import { EmptyState } from './EmptyState';
+import { QueryBoundary } from './QueryBoundary';
+import { StackScreen } from './StackScreen';
 
 interface RecordFallbackScreenProps {
   title: string;
