@@ -61,6 +61,7 @@ const hermesProperties = [
     (property) => ({ object: 'Intl', property }),
   ),
 ].map((restriction) => ({ ...restriction, message: missingInHermes }));
+const slowInHermes = { property: 'localeCompare', message: 'Use src/domain/text/compareText.ts.' };
 
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', 'coverage/', 'playwright-report/']),
@@ -128,7 +129,7 @@ module.exports = defineConfig([
   {
     files: ['index.ts', 'src/**'],
     ignores: testFiles,
-    rules: { 'no-restricted-properties': ['error', ...hermesProperties] },
+    rules: { 'no-restricted-properties': ['error', ...hermesProperties, slowInHermes] },
   },
   {
     files: ['src/domain/**'],

@@ -2,6 +2,7 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactElement } from 'react';
 import { getDoseDate, type DoseRecord } from '../../domain/doses/doseRecord';
 import type { Summary } from '../../domain/summary/summary';
+import { compareSortKeys } from '../../domain/text/compareText';
 import { getRecordedTime } from '../../domain/time/timestamp';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatTreatmentTitle } from '../../i18n/formatTreatment';
@@ -14,7 +15,7 @@ import { ExpandableSection } from './ExpandableSection';
 
 function compareNewestFirst(first: DoseRecord, second: DoseRecord): number {
   const getSortKey = (dose: DoseRecord): string => dose.takenAt ?? getDoseDate(dose);
-  return getSortKey(second).localeCompare(getSortKey(first));
+  return compareSortKeys(getSortKey(second), getSortKey(first));
 }
 
 export function RescueDoseSection({ summary }: { summary: Summary }): ReactElement {

@@ -1,3 +1,4 @@
+import { compareLabels, compareSortKeys } from '../text/compareText';
 import { toInstant, type LocalDate, type LocalDateTime, type LocalTime } from '../time/localDate';
 import { findNextDoseDate } from '../treatments/doseDates';
 import { groupTreatmentChains } from '../treatments/succession';
@@ -87,8 +88,8 @@ export function listScheduledDoses(sources: DoseSources, date: LocalDate): Sched
     .flatMap((chain) => listChainDoses(chain, sources, date))
     .sort(
       (first, second) =>
-        getScheduledFor(first).localeCompare(getScheduledFor(second)) ||
-        first.treatment.name.localeCompare(second.treatment.name),
+        compareSortKeys(getScheduledFor(first), getScheduledFor(second)) ||
+        compareLabels(first.treatment.name, second.treatment.name),
     );
 }
 
@@ -109,7 +110,7 @@ export function findScheduledDose(
 /** Pairs each record with its treatment, oldest first. */
 export function listRecordedDoses({ treatments, doseRecords }: DoseSources): RecordedDose[] {
   return [...doseRecords]
-    .sort((first, second) => getDoseDateTime(first).localeCompare(getDoseDateTime(second)))
+    .sort((first, second) => compareSortKeys(getDoseDateTime(first), getDoseDateTime(second)))
     .flatMap((record) => {
       const treatment = treatments.find(({ id }) => id === record.treatmentId);
       return treatment ? [{ treatment, record }] : [];

@@ -1,4 +1,5 @@
 import type { Result } from '../results/result';
+import { compareLabels, compareSortKeys } from '../text/compareText';
 import { getLabelKey } from '../text/labels';
 
 export interface LatestResult {
@@ -24,7 +25,7 @@ export function listLatestResults(results: readonly Result[]): LatestResult[] {
   return [...latestByKey.values()].sort(
     ({ result: first }, { result: second }) =>
       Number(first.sampleContext === null) - Number(second.sampleContext === null) ||
-      second.takenOn.localeCompare(first.takenOn) ||
-      first.testName.localeCompare(second.testName),
+      compareSortKeys(second.takenOn, first.takenOn) ||
+      compareLabels(first.testName, second.testName),
   );
 }

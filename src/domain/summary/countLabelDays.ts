@@ -1,4 +1,5 @@
 import type { Observation } from '../observations/observation';
+import { compareLabels } from '../text/compareText';
 import { cleanLabel, getLabelKey } from '../text/labels';
 import type { LocalDate } from '../time/localDate';
 import { getRecordedDate } from '../time/timestamp';
@@ -24,5 +25,5 @@ export function countLabelDays(
   }
   return [...usageByKey.values()]
     .map(({ label, dates }) => ({ label: cleanLabel(label), dayCount: dates.size }))
-    .sort((first, second) => second.dayCount - first.dayCount || first.label.localeCompare(second.label));
+    .sort((first, second) => second.dayCount - first.dayCount || compareLabels(first.label, second.label));
 }

@@ -1,3 +1,4 @@
+import { compareSortKeys } from '../text/compareText';
 import type { DateRange, LocalDate } from '../time/localDate';
 import { groupTreatmentChains, isDoseChange } from '../treatments/succession';
 import type { Treatment } from '../treatments/treatment';
@@ -46,5 +47,5 @@ export function listMedicineChanges(
   return groupTreatmentChains(treatments)
     .flatMap(listChainChanges)
     .filter(({ date }) => date >= startDate && date <= endDate)
-    .sort((first, second) => first.date.localeCompare(second.date));
+    .sort((first, second) => compareSortKeys(first.date, second.date));
 }

@@ -1,6 +1,7 @@
 import type { DoseRecord } from '../doses/doseRecord';
 import type { Observation } from '../observations/observation';
 import { MIN_SEVERE_SEVERITY } from '../observations/severity';
+import { compareSortKeys } from '../text/compareText';
 import { listDates, type DateRange, type LocalDate } from '../time/localDate';
 import { getRecordedDate } from '../time/timestamp';
 import type { Treatment } from '../treatments/treatment';
@@ -89,7 +90,7 @@ function listRescueDoses({ treatments, doseRecords }: SummaryRecords): DoseRecor
   const rescueIds = new Set(treatments.filter(({ isRescue }) => isRescue).map(({ id }) => id));
   return doseRecords
     .filter(({ treatmentId, status }) => status === 'taken' && rescueIds.has(treatmentId))
-    .sort((first, second) => getTime(first).localeCompare(getTime(second)));
+    .sort((first, second) => compareSortKeys(getTime(first), getTime(second)));
 }
 
 /** The one calculation behind Trends, the appointment summary and the report. */

@@ -1,3 +1,4 @@
+import { compareSortKeys } from '../text/compareText';
 import type { LocalDate } from '../time/localDate';
 import { isDoseChange, listSuccessions } from './succession';
 import { isTreatmentActive, type Treatment } from './treatment';
@@ -36,7 +37,7 @@ export function listHistoryEntries(
     .filter(({ isActive }) => filter === 'all' || isActive === (filter === 'active'))
     .sort(
       (first, second) =>
-        getLatestEventDate(second).localeCompare(getLatestEventDate(first)) ||
+        compareSortKeys(getLatestEventDate(second), getLatestEventDate(first)) ||
         Number(second.isActive) - Number(first.isActive),
     );
 }

@@ -1,3 +1,4 @@
+import { compareSortKeys } from '../text/compareText';
 import { getLabelKey } from '../text/labels';
 import { listDoseTimes, type Treatment } from './treatment';
 
@@ -51,7 +52,7 @@ function listCandidates(treatments: readonly Treatment[]): Succession[] {
 function sortChronologically(treatments: readonly Treatment[]): Treatment[] {
   return [...treatments].sort(
     (first, second) =>
-      first.startDate.localeCompare(second.startDate) ||
+      compareSortKeys(first.startDate, second.startDate) ||
       Number(hasZeroDuration(second)) - Number(hasZeroDuration(first)),
   );
 }

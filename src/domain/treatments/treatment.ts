@@ -7,6 +7,7 @@ import {
   localTimeSchema,
   textSchema,
 } from '../records/fieldSchemas';
+import { compareLabels, compareSortKeys } from '../text/compareText';
 import type { LocalDate, LocalTime } from '../time/localDate';
 import { scheduleSchema, type Schedule } from './schedule';
 
@@ -89,8 +90,8 @@ export function sortTreatments(treatments: readonly Treatment[]): Treatment[] {
   return [...treatments].sort(
     (first, second) =>
       Number(second.isRescue) - Number(first.isRescue) ||
-      first.name.localeCompare(second.name) ||
-      (first.expiresOn ?? '').localeCompare(second.expiresOn ?? ''),
+      compareLabels(first.name, second.name) ||
+      compareSortKeys(first.expiresOn ?? '', second.expiresOn ?? ''),
   );
 }
 

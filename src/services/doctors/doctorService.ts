@@ -1,6 +1,7 @@
 import { doctorTable } from '../../data/repositories/doctorRepository';
 import { doctorSchema, type Doctor } from '../../domain/doctors/doctor';
 import type { DoctorFields } from '../../domain/doctors/doctorForm';
+import { compareLabels } from '../../domain/text/compareText';
 import { toSearchText } from '../../domain/text/searchText';
 import { createId } from '../createId';
 import type { Services } from '../Services';
@@ -14,7 +15,7 @@ export interface SaveDoctorInput {
 /** Sorts by name in JavaScript, because SQLite's collations fold ASCII only. */
 export async function listDoctors({ database }: Services): Promise<Doctor[]> {
   const doctors = await database.runRead((sql) => doctorTable.selectRecords(sql));
-  return doctors.sort((first, second) => toSearchText(first.name).localeCompare(toSearchText(second.name)));
+  return doctors.sort((first, second) => compareLabels(toSearchText(first.name), toSearchText(second.name)));
 }
 
 export function findDoctor({ database }: Services, doctorId: string): Promise<Doctor | null> {

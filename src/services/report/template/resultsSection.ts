@@ -1,6 +1,7 @@
 import { groupItems } from '../../../domain/report/groupItems';
 import { formatResultWithUnit } from '../../../domain/results/formatResultValue';
 import type { Result } from '../../../domain/results/result';
+import { compareLabels } from '../../../domain/text/compareText';
 import { getLabelKey } from '../../../domain/text/labels';
 import { html, renderLiteralText, type HtmlValue } from '../../pdf/html';
 import { formatSampleContext } from './formatting';
@@ -23,7 +24,7 @@ export function renderResultsSection(context: ReportContext): HtmlValue {
   const { labels, text, content } = context;
   if (content.results.length === 0) return null;
   const rows = [...groupItems(content.results, ({ testName }) => getLabelKey(testName))]
-    .sort(([firstKey], [secondKey]) => firstKey.localeCompare(secondKey))
+    .sort(([firstKey], [secondKey]) => compareLabels(firstKey, secondKey))
     .flatMap(([, results]) => results.map((result) => listResultCells(context, result)));
   const columns = [
     { label: labels.columns.test, width: 26 },
