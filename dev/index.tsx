@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
 import { createBrowserComponents } from './browser/createBrowserComponents';
+import { growTextAreas } from './browser/growTextAreas';
 import { parsePreviewOptions } from './scenarios/parsePreviewOptions';
 import { prepareScenario } from './scenarios/prepareScenario';
 
@@ -8,6 +9,7 @@ async function startPreview(): Promise<void> {
   const options = parsePreviewOptions(location.search);
   const services = await prepareScenario(options);
   const components = createBrowserComponents(options.fontScale);
+  growTextAreas();
   registerRootComponent(() => <App services={services} components={components} />);
 }
 

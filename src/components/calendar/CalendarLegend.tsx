@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },

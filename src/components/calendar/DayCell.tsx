@@ -13,7 +13,7 @@ import { Touchable } from '../ui/Touchable';
 import { AppointmentMarker, AttachmentMarker, ObservationMarker } from './dayMarkers';
 
 /** Two digits must fit a seventh of the narrowest screen. */
-const MAX_DAY_FONT_SCALE = 1.5;
+export const MAX_DAY_FONT_SCALE = 1.5;
 
 interface DayCellProps {
   date: LocalDate;

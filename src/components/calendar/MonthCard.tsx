@@ -6,7 +6,7 @@ import { getMonthStart, shiftMonth } from '../../domain/calendar/calendarMonth';
 import type { LocalDate } from '../../domain/time/localDate';
 import { useMonthMarks } from '../../hooks/calendar/useCalendar';
 import { useLocalization } from '../../hooks/useLocalization';
-import { MIN_TOUCH_TARGET, SPACING } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -65,7 +65,12 @@ export function MonthCard({ selectedDate, today, onSelect }: MonthCardProps): Re
           onPress={() => setIsPickerOpen(true)}
           style={styles.titleButton}
         >
-          <AppText variant="heading" align="center" style={styles.title}>
+          <AppText
+            variant="heading"
+            align="center"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.title}
+          >
             {monthTitle}
           </AppText>
           <Icon icon={ChevronDown} color="primaryText" size={16} />

@@ -8,7 +8,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
-import { DayCell } from './DayCell';
+import { DayCell, MAX_DAY_FONT_SCALE } from './DayCell';
 
 /** The library reads its theme once, so it gets no colour: the cells take theirs from the app's theme. */
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
@@ -48,7 +48,14 @@ function WeekdayHeader(): ReactElement {
   return (
     <View aria-hidden testID="weekday-header" style={styles.weekdays}>
       {listWeekdayDates(locale.firstWeekday).map((date) => (
-        <AppText key={date} variant="caption" color="onSurfaceVariant" align="center" style={styles.weekday}>
+        <AppText
+          key={date}
+          variant="caption"
+          color="onSurfaceVariant"
+          align="center"
+          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+          style={styles.weekday}
+        >
           {formatDate(date, 'narrowWeekday')}
         </AppText>
       ))}

@@ -15,6 +15,7 @@ export function AddRow({ label, onPress }: AddRowProps): ReactElement {
       title={label}
       titleColor="primaryText"
       hasChevron={false}
+      hasCompactEnds
       onPress={onPress}
     />
   );

@@ -24,6 +24,7 @@ export function PreparationField({ control }: { control: Control<AppointmentForm
             name={`prepItems.${index}.text`}
             label={label}
             isLabelHidden
+            shouldWrap
             placeholder={care.preparation.placeholder}
             returnKeyType="done"
             trailing={

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { MIN_ROW_HEIGHT, MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
 import type { Theme } from '../../theme/themes';
@@ -44,6 +45,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const labelColor = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -51,10 +53,16 @@ export function Button({
       aria-busy={isBusy}
       isDisabled={isDisabled || isBusy}
       onPress={onPress}
-      style={[styles.button, isCompact && styles.compact, styles[variant], style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        hasLargeText && styles.tight,
+        styles[variant],
+        style,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {!isBusy && icon && <Icon icon={icon} color={labelColor} />}
+      {!isBusy && !hasLargeText && icon && <Icon icon={icon} color={labelColor} />}
       <AppText
         variant={isCompact ? 'label' : 'heading'}
         color={labelColor}
@@ -82,6 +90,7 @@ function createStyles(theme: Theme) {
       borderRadius: RADIUS.card,
     },
     compact: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: 14 },
+    tight: { paddingHorizontal: SPACING.md },
     primary: { backgroundColor: theme.colors.primary },
     secondary: getSurfaceStyle(theme),
     text: { paddingHorizontal: SPACING.xs },

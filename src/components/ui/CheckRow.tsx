@@ -28,6 +28,7 @@ export function CheckRow({
       role={role}
       aria-checked={isChecked}
       hasChevron={false}
+      hasCompactEnds
       hasHaptic
       onPress={() => onChange(!isChecked)}
       leading={

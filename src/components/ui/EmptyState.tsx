@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
 import type { Theme } from '../../theme/themes';
@@ -11,6 +12,9 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import type { LabeledAction } from './LabeledAction';
 import { getSurfaceStyle } from './surfaceStyles';
+
+/** In a shorter window, the large icon would push the action out of view. */
+const MIN_HALO_WINDOW_HEIGHT = 680;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -36,14 +40,18 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles(createStyles);
+  const hasLargeText = useHasLargeText();
+  const isSpaceScarce = useWindowDimensions().height < MIN_HALO_WINDOW_HEIGHT || hasLargeText;
   return (
-    <View style={[styles.container, isCompact ? styles.compact : styles.full]}>
+    <View
+      style={[styles.container, isCompact ? styles.compact : [styles.full, isSpaceScarce && styles.tight]]}
+    >
       {isCompact ? (
         <IconTile icon={icon} color={iconColor} />
       ) : (
-        <View style={styles.halo}>
-          <View style={styles.disc}>
-            <Icon icon={icon} color={iconColor} size={44} strokeWidth={1.75} />
+        <View style={!isSpaceScarce && styles.halo}>
+          <View style={[styles.disc, isSpaceScarce && styles.smallDisc]}>
+            <Icon icon={icon} color={iconColor} size={isSpaceScarce ? 30 : 44} strokeWidth={1.75} />
           </View>
         </View>
       )}
@@ -64,7 +72,7 @@ export function EmptyState({
         <Button
           {...action}
           variant={isCompact ? 'text' : 'primary'}
-          style={isCompact ? styles.compactAction : styles.action}
+          style={isCompact ? styles.compactAction : [styles.action, isSpaceScarce && styles.tightAction]}
         />
       )}
       {secondaryAction && <Button {...secondaryAction} variant="text" />}
@@ -78,6 +86,7 @@ function createStyles(theme: Theme) {
   return StyleSheet.create({
     container: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, padding: SPACING.lg },
     full: { flexGrow: 1 },
+    tight: { paddingHorizontal: SPACING.xs, paddingVertical: 0 },
     compact: { ...getSurfaceStyle(theme), gap: 6, paddingVertical: 20 },
     halo: {
       ...circle,
@@ -87,8 +96,10 @@ function createStyles(theme: Theme) {
       backgroundColor: theme.isHighContrast ? 'transparent' : `${theme.colors.primary}24`,
     },
     disc: { ...getSurfaceStyle(theme), ...circle, width: 104, height: 104 },
+    smallDisc: { width: 68, height: 68 },
     message: { maxWidth: 340 },
     compactAction: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
     action: { marginTop: SPACING.lg, paddingHorizontal: SPACING.xl },
+    tightAction: { marginTop: SPACING.sm, paddingHorizontal: SPACING.lg },
   });
 }

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -29,6 +30,7 @@ export function FoldedSection({
   children,
 }: FoldedSectionProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const hasLargeText = useHasLargeText();
   if (hasError && !isExpanded) setIsExpanded(true);
   return (
     <View style={styles.section}>
@@ -36,9 +38,10 @@ export function FoldedSection({
         <ListRow
           title={title}
           subtitle={summary}
-          numberOfLines={2}
+          numberOfLines={hasLargeText ? undefined : 2}
+          hasCompactEnds
           aria-expanded={isExpanded}
-          leading={icon && <IconTile icon={icon} />}
+          leading={icon && !hasLargeText && <IconTile icon={icon} />}
           trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="onSurfaceVariant" />}
           onPress={() => setIsExpanded(!isExpanded)}
         />

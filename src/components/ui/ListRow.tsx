@@ -28,6 +28,8 @@ export interface ListRowProps extends Pick<ViewProps, 'role' | 'aria-checked' | 
   onPress?: () => void;
   /** Defaults to true for a pressable row with nothing else at its end. */
   hasChevron?: boolean;
+  /** Keeps an icon-sized `leading` or `trailing` beside large text. By default they take a line of their own. */
+  hasCompactEnds?: boolean;
   hasHaptic?: boolean;
   /** Marks the row whose detail is open beside the list. */
   isSelected?: boolean;
@@ -48,6 +50,7 @@ export function ListRow({
   actions,
   onPress,
   hasChevron = Boolean(onPress) && !trailing && !actions,
+  hasCompactEnds = false,
   hasHaptic,
   isSelected = false,
   isDisabled,
@@ -56,34 +59,62 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles(createStyles);
   const hasLargeText = useHasLargeText();
-  const bodyStyle = [styles.body, Boolean(actions) && styles.bodyBeforeActions];
+  // Beside large text, anything wider than a tick or a chevron would leave too little room for a word.
+  const isStacked = hasLargeText && !hasCompactEnds && [leading, trailing].some(Boolean);
+  const bodyStyle = [
+    styles.body,
+    !hasLargeText && styles.fill,
+    isStacked && styles.stackedBody,
+    Boolean(actions) && !hasLargeText && styles.bodyBeforeActions,
+  ];
   const valueText = value ? (
     <AppText variant="label" color="onSurfaceVariant" isTabular style={!hasLargeText && styles.value}>
       {value}
     </AppText>
   ) : null;
-  const content = (
+  const texts = (
+    <View style={[styles.texts, !isStacked && styles.fill]}>
+      <AppText variant="row" color={titleColor} numberOfLines={numberOfLines}>
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText variant="caption" color={subtitleColor} numberOfLines={numberOfLines}>
+          {subtitle}
+        </AppText>
+      ) : null}
+      {hasLargeText && valueText}
+    </View>
+  );
+  const rowEnd = (
+    <>
+      {trailing ? (
+        <View style={[styles.trailing, isStacked && styles.stackedTrailing]}>{trailing}</View>
+      ) : null}
+      {hasChevron && <Icon icon={ChevronRight} color="onSurfaceVariant" />}
+    </>
+  );
+  const content = isStacked ? (
+    <>
+      {leading ? (
+        <View style={styles.stackedLine}>
+          <View style={styles.stackedLeading}>{leading}</View>
+          {rowEnd}
+        </View>
+      ) : null}
+      {texts}
+      {!leading && <View style={styles.stackedLine}>{rowEnd}</View>}
+    </>
+  ) : (
     <>
       {leading}
-      <View style={styles.texts}>
-        <AppText variant="row" color={titleColor} numberOfLines={numberOfLines}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color={subtitleColor} numberOfLines={numberOfLines}>
-            {subtitle}
-          </AppText>
-        ) : null}
-        {hasLargeText && valueText}
-      </View>
+      {texts}
       {!hasLargeText && valueText}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-      {hasChevron && <Icon icon={ChevronRight} color="onSurfaceVariant" />}
+      {rowEnd}
     </>
   );
 
   return (
-    <View style={[styles.row, isSelected && styles.highlighted]}>
+    <View style={[!hasLargeText && styles.row, isSelected && styles.highlighted]}>
       {onPress ? (
         <Touchable
           aria-label={accessibilityLabel}
@@ -112,8 +143,8 @@ function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center' },
     highlighted: { backgroundColor: colors.surfaceVariant },
+    fill: { flex: 1 },
     body: {
-      flex: 1,
       minHeight: MIN_ROW_HEIGHT,
       flexDirection: 'row',
       alignItems: 'center',
@@ -122,10 +153,19 @@ function createStyles({ colors }: Theme) {
       paddingVertical: 10,
     },
     bodyBeforeActions: { paddingRight: SPACING.xs },
-    texts: { flex: 1, gap: 1 },
+    stackedBody: { flexDirection: 'column', alignItems: 'stretch', gap: SPACING.xs },
+    stackedLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    stackedLeading: { flexGrow: 1, alignItems: 'flex-start' },
+    stackedTrailing: { maxWidth: '100%', flexShrink: 1 },
+    texts: { gap: 1 },
     value: { maxWidth: '45%', textAlign: 'right' },
     trailing: { maxWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-    actions: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+    actions: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      paddingRight: SPACING.xs,
+    },
     selectionMarker: {
       position: 'absolute',
       top: 0,

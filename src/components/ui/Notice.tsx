@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLocalization } from '../../hooks/useLocalization';
 import { SPACING } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
@@ -44,14 +45,17 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { text } = useLocalization();
+  const hasLargeText = useHasLargeText();
   const appearance = TONES[tone];
   const isError = tone === 'error';
   useAnnouncement(isError ? joinLabels(title, message) : undefined);
 
   return (
-    <Card style={[styles.notice, { borderColor: colors[appearance.borderColor] }]}>
+    <Card
+      style={[styles.notice, hasLargeText && styles.stacked, { borderColor: colors[appearance.borderColor] }]}
+    >
       <Icon icon={icon ?? appearance.icon} color={appearance.color} />
-      <View style={styles.content}>
+      <View style={!hasLargeText && styles.content}>
         <View accessible role={isError ? 'alert' : undefined} style={styles.texts}>
           {title ? <AppText variant="section">{title}</AppText> : null}
           <AppText variant="label" weight="regular">
@@ -61,7 +65,7 @@ export function Notice({
         {action && <Button variant="text" {...action} style={styles.action} />}
       </View>
       {onDismiss && (
-        <View style={styles.dismissButton}>
+        <View style={hasLargeText ? styles.cornerButton : styles.dismissButton}>
           <IconButton icon={X} variant="plain" label={text.common.close} onPress={onDismiss} />
         </View>
       )}
@@ -71,8 +75,10 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md, padding: 14 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   content: { flex: 1 },
   texts: { gap: 2 },
   action: { alignSelf: 'flex-start', marginLeft: -SPACING.xs, marginBottom: -10 },
   dismissButton: { margin: -SPACING.md },
+  cornerButton: { position: 'absolute', top: 0, right: 0 },
 });

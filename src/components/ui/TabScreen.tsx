@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_ROW_HEIGHT, SPACING } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE, MIN_ROW_HEIGHT, SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { ScreenFrame } from './ScreenFrame';
@@ -31,12 +31,12 @@ export function TabScreen({
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="caption" color="onSurfaceVariant">
+              <AppText variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {subtitle}
               </AppText>
             ) : null}
           </View>
-          {actions}
+          {actions ? <View style={styles.actions}>{actions}</View> : null}
         </View>
         {subHeader}
       </View>
@@ -52,6 +52,14 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: 6,
   },
-  titleRow: { minHeight: MIN_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  titles: { flex: 1, paddingLeft: SPACING.xs },
+  titleRow: {
+    minHeight: MIN_ROW_HEIGHT,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACING.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

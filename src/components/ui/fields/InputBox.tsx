@@ -8,12 +8,20 @@ import { useTheme } from '../../../theme/useTheme';
 import { Icon } from '../Icon';
 import { INPUT_HEIGHT, INPUT_PADDING, InputFrame } from './InputFrame';
 
+const WRAPPING_PROPS: TextInputProps = {
+  multiline: true,
+  scrollEnabled: false,
+  submitBehavior: 'blurAndSubmit',
+};
+
 export interface InputBoxProps extends Omit<TextInputProps, 'style' | 'value' | 'onChangeText'> {
   /** The accessible name. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
   hasError?: boolean;
+  /** Wraps one paragraph over as many lines as it needs. Unlike with `multiline`, Return ends the input. */
+  shouldWrap?: boolean;
   icon?: LucideIcon;
   trailing?: ReactNode;
   ref?: Ref<TextInputInstance>;
@@ -25,6 +33,7 @@ export function InputBox({
   value,
   onChangeText,
   hasError,
+  shouldWrap = false,
   icon,
   trailing,
   onFocus,
@@ -55,6 +64,7 @@ export function InputBox({
         cursorColor={colors.primaryText}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...(shouldWrap && WRAPPING_PROPS)}
         {...inputProps}
         value={displayedValue}
         onChangeText={handleChangeText}

@@ -8,9 +8,10 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useDevice } from '../../../hooks/useDevice';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { MIN_ROW_HEIGHT, SPACING } from '../../../theme/metrics';
-import type { Theme } from '../../../theme/themes';
-import { useStyles } from '../../../theme/useTheme';
+import { THEMES, type Theme } from '../../../theme/themes';
+import { ThemeContext, useStyles, useTheme } from '../../../theme/useTheme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -35,9 +36,20 @@ interface ToastProps {
   onHide: () => void;
 }
 
-export function Toast({ options, onHide }: ToastProps): ReactElement {
+/** Dark in the light theme too, where a white toast would read as a row of the card under it. */
+export function Toast(props: ToastProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <ThemeContext value={theme.isDark ? theme : THEMES.dark}>
+      <ToastPanel {...props} />
+    </ThemeContext>
+  );
+}
+
+function ToastPanel({ options, onHide }: ToastProps): ReactElement {
   const { message, tone = 'success', action } = options;
   const styles = useStyles(createStyles);
+  const hasLargeText = useHasLargeText();
   const { haptics } = useDevice();
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   const durationMs = action || tone !== 'success' ? LONG_DURATION_MS : SHORT_DURATION_MS;
@@ -60,7 +72,7 @@ export function Toast({ options, onHide }: ToastProps): ReactElement {
   return (
     <KeyboardStickyView offset={{ opened: bottom - KEYBOARD_OFFSET }} style={[styles.layer, { bottom }]}>
       <Animated.View entering={FadeIn.duration(150)} style={styles.container}>
-        <View style={[styles.toast, !action && styles.passThrough]}>
+        <View style={[styles.toast, hasLargeText && styles.stacked, !action && styles.passThrough]}>
           <Icon {...TONES[tone]} />
           <AppText variant="label" role={tone === 'error' ? 'alert' : 'status'} style={styles.message}>
             {message}
@@ -86,9 +98,10 @@ function createStyles(theme: Theme) {
       gap: SPACING.cardGap,
       paddingHorizontal: SPACING.lg,
       borderColor: theme.colors.outline,
-      backgroundColor: theme.isDark ? theme.colors.surfaceVariant : theme.colors.surface,
+      backgroundColor: theme.colors.surfaceVariant,
       boxShadow: FLOATING_SHADOW,
     },
+    stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: 0, paddingTop: SPACING.md },
     passThrough: { pointerEvents: 'none' },
     message: { flexShrink: 1, paddingVertical: SPACING.md },
   });
