@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { setTimeout } from 'node:timers/promises';
 import { BackHandler, Platform } from 'react-native';
 import { buildProfile } from '../../../../test/builders';
 import { createTestDevice } from '../../../../test/createTestDevice';
@@ -11,9 +10,6 @@ const PROFILE = buildProfile({
   emergencyContacts: [{ name: 'Sam', phone: '+442079460123' }],
 });
 
-/** The tab view behind the lock sets its state 32 ms after it mounts, which must happen inside `act`. */
-const TAB_VIEW_UPDATE_DELAY_MS = 50;
-
 async function launchLocked(shouldShowEmergencyCardWhenLocked: boolean, profile: Profile) {
   const device = createTestDevice();
   device.authenticator.isOwnerPresent = false;
@@ -21,7 +17,6 @@ async function launchLocked(shouldShowEmergencyCardWhenLocked: boolean, profile:
     device,
     records: { profile, settings: { isAppLockEnabled: true, shouldShowEmergencyCardWhenLocked } },
   });
-  await act(() => setTimeout(TAB_VIEW_UPDATE_DELAY_MS));
   return device;
 }
 
