@@ -8,8 +8,8 @@ import { getPresetRange } from '../src/domain/report/reportRange';
 import { listDates } from '../src/domain/time/localDate';
 import { createLocalization } from '../src/i18n/createLocalization';
 import { buildObservation, buildProfile, buildResult, buildTreatment } from '../test/builders';
+import { buildPackedPhotoRecords } from '../test/buildPhotoRecords';
 import { openTestServices } from '../test/createTestDevice';
-import { buildPhotoRecords } from '../test/report/buildPhotoRecords';
 import { seedRecords, type SeedRecords } from '../test/seedRecords';
 import { deleteTemporaryDirectories } from '../test/temporaryDirectory';
 import { readPdfPages, type PdfPage } from './support/readPdfPages';
@@ -68,7 +68,7 @@ test('prints one short entry as the summary and one more page, neither blank', a
 });
 
 test('prints each of 10 photos once, whole, on the page of its caption', async ({ page }) => {
-  const photoPages = (await printPages(page, buildPhotoRecords(10))).slice(1);
+  const photoPages = (await printPages(page, buildPackedPhotoRecords(10))).slice(1);
 
   // A split photo is drawn on both of its pages. The entry's own row has the same date as a caption.
   const imageCounts = photoPages.map(({ imageWidths }) => imageWidths.length);
@@ -80,7 +80,7 @@ test('prints each of 10 photos once, whole, on the page of its caption', async (
 });
 
 test('ends a report of 10 photos on a page with a photo', async ({ page }) => {
-  const pages = await printPages(page, buildPhotoRecords(10));
+  const pages = await printPages(page, buildPackedPhotoRecords(10));
 
   expect(pages.at(-1)?.imageWidths.length).toBeGreaterThan(0);
 });

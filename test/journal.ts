@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 import { observationTable } from '../src/data/repositories/observationRepository';
 import type { Observation } from '../src/domain/observations/observation';
 import type { TestDevice } from './createTestDevice';
@@ -12,10 +12,6 @@ export function listStoredObservations(device: TestDevice): Promise<Observation[
 
 export function openEditor(): Promise<void> {
   return pressControl(/^Add (first )?observation$/);
-}
-
-export async function enterText(label: string, text: string): Promise<void> {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 /** Adds the editor's first photo from the library. */

@@ -1,12 +1,10 @@
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { App } from '../src/App';
+import type { AppStatus } from '../src/platform/AppLifecycle';
 import { createTestDevice, openTestServices, type TestDevice, type TestServices } from './createTestDevice';
 import { createFakeComponents } from './fakes/fakeComponents';
 import { seedRecords, type SeedRecords } from './seedRecords';
-
-/** The tab navigator updates its state from a timer, 32 ms after the mocked animation ends. */
-const TAB_TRANSITION_MS = 80;
 
 interface RenderAppOptions {
   device?: TestDevice;
@@ -47,7 +45,14 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 
-export async function openTab(name: string): Promise<void> {
-  await pressControl(name, 'tab');
-  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
+export function openTab(name: string): Promise<void> {
+  return pressControl(name, 'tab');
+}
+
+export async function enterText(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function emitStatuses({ appLifecycle }: TestDevice, ...statuses: AppStatus[]): Promise<void> {
+  for (const status of statuses) await act(async () => appLifecycle.emitStatus(status));
 }

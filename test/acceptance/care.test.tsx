@@ -1,11 +1,11 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { buildDoctor } from '../builders';
 import { pickDate } from '../pickDate';
-import { openTab, pressControl, renderApp } from '../renderApp';
+import { enterText, openTab, pressControl, renderApp } from '../renderApp';
 
 async function addPreparationItem(itemNumber: number, itemText: string): Promise<void> {
   await pressControl('Add a question or item');
-  await fireEvent.changeText(screen.getByLabelText(`Question or item ${itemNumber}`), itemText);
+  await enterText(`Question or item ${itemNumber}`, itemText);
 }
 
 async function createAppointmentWithTwoItems(): Promise<void> {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildTreatment } from '../builders';
-import { addMedicineWithReminder, enterText, openMedicines } from '../medicineSteps';
-import { openTab, pressControl } from '../renderApp';
+import { addMedicineWithReminder, openMedicines } from '../medicineSteps';
+import { enterText, openTab, pressControl } from '../renderApp';
 
 it('check 5: a reminder set 2 minutes ahead is scheduled with the name and dose', async () => {
   const { scheduler } = await openMedicines();

@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestDevice } from '../../../test/createTestDevice';
-import { pressControl, renderApp } from '../../../test/renderApp';
+import { emitStatuses, pressControl, renderApp } from '../../../test/renderApp';
 
 async function launchWithLock(authenticatorState = {}, settings = {}) {
   const device = createTestDevice();
@@ -14,10 +14,6 @@ async function launchUnlocked() {
   await screen.findByRole('tab', { name: 'Journal' });
   device.authenticator.isOwnerPresent = false;
   return device;
-}
-
-async function emitStatuses(device, ...statuses) {
-  for (const status of statuses) await act(async () => device.appLifecycle.emitStatus(status));
 }
 
 function queryJournalTab() {

@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildAppointment, buildObservation } from '../../../../test/builders';
 import { pickDate } from '../../../../test/pickDate';
-import { openTab, pressControl, renderApp } from '../../../../test/renderApp';
+import { enterText, openTab, pressControl, renderApp } from '../../../../test/renderApp';
 import type { SeedRecords } from '../../../../test/seedRecords';
 
 const title = 'Check-up';
@@ -29,10 +29,10 @@ async function openCheckUp(records: SeedRecords): Promise<void> {
 describe('editor', () => {
   it('keeps the form and selects a doctor who is added on the way', async () => {
     await openEditor();
-    await fireEvent.changeText(screen.getByLabelText('Place'), 'Room 12');
+    await enterText('Place', 'Room 12');
 
     await pressControl('Add doctor');
-    await fireEvent.changeText(await screen.findByLabelText('Name'), 'Dr Martin');
+    await enterText('Name', 'Dr Martin');
     await pressControl('Save');
 
     expect(await screen.findByRole('button', { name: 'Doctor, Dr Martin' })).toBeOnTheScreen();
@@ -92,7 +92,7 @@ describe('detail', () => {
     await openCheckUp({ appointments: [startedVisit] });
 
     await pressControl('Mark done');
-    await fireEvent.changeText(await screen.findByLabelText('Visit notes'), 'Same dose');
+    await enterText('Visit notes', 'Same dose');
     await pressControl('Mark done');
 
     expect(await screen.findByText('Same dose')).toBeOnTheScreen();
@@ -102,7 +102,7 @@ describe('detail', () => {
   it('asks before discarding typed visit notes', async () => {
     await openCheckUp({ appointments: [startedVisit] });
     await pressControl('Mark done');
-    await fireEvent.changeText(await screen.findByLabelText('Visit notes'), 'Same dose');
+    await enterText('Visit notes', 'Same dose');
 
     await pressControl('Close');
 
@@ -130,7 +130,7 @@ describe('detail', () => {
     await openCheckUp({ appointments: [futureVisit] });
 
     await pressControl('Add a question or item');
-    await fireEvent.changeText(await screen.findByLabelText('To ask or to bring'), 'Renew the pen');
+    await enterText('To ask or to bring', 'Renew the pen');
     await pressControl('Add');
 
     expect(await screen.findByRole('checkbox', { name: 'Renew the pen' })).not.toBeChecked();

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildAppointment, buildDoctor } from '../../../../test/builders';
-import { openTab, pressControl, renderApp, withServices } from '../../../../test/renderApp';
+import { enterText, openTab, pressControl, renderApp, withServices } from '../../../../test/renderApp';
 import type { SeedRecords } from '../../../../test/seedRecords';
 import { listDoctors } from '../../../services/doctors/doctorService';
 
@@ -15,8 +15,8 @@ async function openDoctors(records?: SeedRecords) {
 
 async function enterNewDoctor(phoneText: string): Promise<void> {
   await pressControl('Add doctor');
-  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Dr Martin');
-  await fireEvent.changeText(screen.getByLabelText('Phone'), phoneText);
+  await enterText('Name', 'Dr Martin');
+  await enterText('Phone', phoneText);
 }
 
 it('stores a phone number as E.164', async () => {

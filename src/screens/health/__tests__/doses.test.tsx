@@ -1,13 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildDoseRecord, buildObservation, buildTreatment } from '../../../../test/builders';
-import {
-  createDeviceWithPermission,
-  enterText,
-  listDoseRecords,
-  openMedicines,
-} from '../../../../test/medicineSteps';
+import { createDeviceWithPermission, listDoseRecords, openMedicines } from '../../../../test/medicineSteps';
 import { pickDate, pickTime } from '../../../../test/pickDate';
-import { pressControl, renderApp } from '../../../../test/renderApp';
+import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
 
 const treatment = buildTreatment({ reminderTimes: ['08:00', '23:50'] });
 const rescueTreatment = buildTreatment({ name: 'Diphenhydramine', dose: 25, schedule: { type: 'asNeeded' } });

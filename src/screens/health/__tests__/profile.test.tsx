@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../../test/builders';
 import { pickDate } from '../../../../test/pickDate';
-import { openTab, pressControl, renderApp } from '../../../../test/renderApp';
+import { enterText, openTab, pressControl, renderApp } from '../../../../test/renderApp';
 import type { Profile } from '../../../domain/profile/profile';
 
 async function openProfile(profile?: Profile) {
@@ -10,21 +10,17 @@ async function openProfile(profile?: Profile) {
   await openTab('Profile');
 }
 
-async function fillField(label: string, text: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 it('shows a new profile after it is saved', async () => {
   await openProfile();
   await pressControl('Add your profile');
-  await fillField('Full name', 'Alex Sample');
+  await enterText('Full name', 'Alex Sample');
   await pickDate('Date of birth', '1985-03-12');
-  await fillField('Weight', '64,5');
+  await enterText('Weight', '64,5');
   await pressControl('Systemic mastocytosis', 'radio');
-  await fillField('Allergies', 'Wasp venom');
+  await enterText('Allergies', 'Wasp venom');
   await pressControl('Add a contact');
-  await fillField('Name of contact 1', 'Sam');
-  await fillField('Phone of contact 1', '02079460123');
+  await enterText('Name of contact 1', 'Sam');
+  await enterText('Phone of contact 1', '02079460123');
 
   await pressControl('Save');
 

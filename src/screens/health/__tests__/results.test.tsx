@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildAttachment, buildDocument, buildResult } from '../../../../test/builders';
 import { createTestDevice, type TestDevice } from '../../../../test/createTestDevice';
 import { LOCALES } from '../../../../test/fakes/FakeLocaleSource';
 import { pickDate } from '../../../../test/pickDate';
-import { openTab, pressControl, renderApp, withServices } from '../../../../test/renderApp';
+import { enterText, openTab, pressControl, renderApp, withServices } from '../../../../test/renderApp';
 import type { SeedRecords } from '../../../../test/seedRecords';
 import { en } from '../../../i18n/locales/en';
 import { loadResultList } from '../../../services/results/resultService';
@@ -22,7 +22,7 @@ async function openResults(records: SeedRecords = {}, device = createTestDevice(
 
 async function fillFields(textsByLabel: Record<string, string>) {
   for (const [label, text] of Object.entries(textsByLabel)) {
-    await fireEvent.changeText(await screen.findByLabelText(label), text);
+    await enterText(label, text);
   }
 }
 

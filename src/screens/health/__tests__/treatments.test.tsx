@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildDoseRecord, buildTreatment } from '../../../../test/builders';
-import { enterText, openMedicines } from '../../../../test/medicineSteps';
+import { openMedicines } from '../../../../test/medicineSteps';
 import { pickDate } from '../../../../test/pickDate';
-import { openTab, pressControl } from '../../../../test/renderApp';
+import { enterText, openTab, pressControl } from '../../../../test/renderApp';
 
 const treatment = buildTreatment({ reminderTimes: ['08:00'] });
 const morningRecord = buildDoseRecord({ treatmentId: treatment.id, scheduledFor: '2027-01-10T08:00' });

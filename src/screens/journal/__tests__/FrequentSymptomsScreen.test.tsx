@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildFrequentSymptom, buildObservation } from '../../../../test/builders';
-import { answerDialog, enterText, openEditor } from '../../../../test/journal';
-import { openTab, pressControl, renderApp } from '../../../../test/renderApp';
+import { answerDialog, openEditor } from '../../../../test/journal';
+import { enterText, openTab, pressControl, renderApp } from '../../../../test/renderApp';
 import type { SeedRecords } from '../../../../test/seedRecords';
 
 const frequentSymptoms = ['Hives', 'Cramps'].map((label) => buildFrequentSymptom({ label }));

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildObservation } from '../../../../test/builders';
-import { answerDialog, enterText, listStoredObservations, saveAndClose } from '../../../../test/journal';
-import { pressControl, renderApp } from '../../../../test/renderApp';
+import { answerDialog, listStoredObservations, saveAndClose } from '../../../../test/journal';
+import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
 
 const records = {
   observations: [

@@ -5,15 +5,9 @@ import {
   buildProfile,
   buildTreatment,
 } from '../../../../test/builders';
-import {
-  answerDialog,
-  enterText,
-  listStoredObservations,
-  openEditor,
-  saveAndClose,
-} from '../../../../test/journal';
+import { answerDialog, listStoredObservations, openEditor, saveAndClose } from '../../../../test/journal';
 import { pickTime } from '../../../../test/pickDate';
-import { pressControl, renderApp, withServices } from '../../../../test/renderApp';
+import { enterText, pressControl, renderApp, withServices } from '../../../../test/renderApp';
 import * as appTextModule from '../../../components/ui/AppText';
 import { observationTable } from '../../../data/repositories/observationRepository';
 import { StorageFullError } from '../../../platform/errors';
@@ -126,7 +120,7 @@ describe('the observation editor', () => {
     await enterText('Notes', 'I');
     renderText.mockClear();
 
-    await fireEvent.changeText(screen.getByLabelText('Notes'), 'It');
+    await enterText('Notes', 'It');
 
     const renderedTexts = new Set(renderText.mock.calls.map(([{ children }]) => children));
     expect([...renderedTexts]).toEqual(['Notes', '2 of 2000']);

@@ -1,16 +1,22 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildObservation } from '../../../../test/builders';
 import { createTestDevice, type TestDevice } from '../../../../test/createTestDevice';
 import {
   addPhoto,
   answerDialog,
-  enterText,
   listStoredObservations,
   openEditor,
   saveAndClose,
 } from '../../../../test/journal';
 import { buildDraft } from '../../../../test/observationDrafts';
-import { pressControl, relaunchApp, renderApp, withServices } from '../../../../test/renderApp';
+import {
+  emitStatuses,
+  enterText,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  withServices,
+} from '../../../../test/renderApp';
 import * as pageRepository from '../../../data/repositories/observationPageRepository';
 import { loadDraft, saveDraft } from '../../../services/observations/draftService';
 
@@ -58,7 +64,7 @@ describe('drafts', () => {
     await openEditor();
     await enterText('Notes', 'Typed');
 
-    await act(async () => device.appLifecycle.emitStatus('background'));
+    await emitStatuses(device, 'background');
 
     expect(await readDraftNotes(device)).toBe('Typed');
   });

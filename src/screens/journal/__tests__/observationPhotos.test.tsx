@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { rmSync } from 'node:fs';
 import { buildAttachment, buildObservation } from '../../../../test/builders';
 import { encodeFakeImage } from '../../../../test/fakes/FakeImageEncoder';
-import { addPhoto, enterText, openEditor, saveAndClose } from '../../../../test/journal';
-import { pressControl, relaunchApp, renderApp, withServices } from '../../../../test/renderApp';
+import { addPhoto, openEditor, saveAndClose } from '../../../../test/journal';
+import { enterText, pressControl, relaunchApp, renderApp, withServices } from '../../../../test/renderApp';
 import { attachmentTable } from '../../../data/repositories/attachmentRepository';
 
 async function openGallery(): Promise<void> {

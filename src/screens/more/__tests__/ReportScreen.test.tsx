@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildAppointment, buildObservation, buildResult } from '../../../../test/builders';
+import { buildPackedPhotoRecords } from '../../../../test/buildPhotoRecords';
 import type { TestDevice } from '../../../../test/createTestDevice';
 import { pickDate } from '../../../../test/pickDate';
 import { openTab, pressControl, renderApp } from '../../../../test/renderApp';
-import { buildPhotoRecords } from '../../../../test/report/buildPhotoRecords';
 import { readReportText } from '../../../../test/report/readReportText';
 import { openReportScreen, pressSharePdf } from '../../../../test/report/reportScreenActions';
 import { MAX_REPORT_PHOTO_COUNT } from '../../../domain/report/reportPhotos';
@@ -77,7 +77,7 @@ it('writes the report in another language than the app', async () => {
 });
 
 it('says before building that photos will be left out', async () => {
-  await openReportScreen(buildPhotoRecords(MAX_REPORT_PHOTO_COUNT + 1));
+  await openReportScreen(buildPackedPhotoRecords(MAX_REPORT_PHOTO_COUNT + 1));
 
   expect(screen.getByText(/Only the 100 newest of 101 photos fit/)).toBeOnTheScreen();
 });

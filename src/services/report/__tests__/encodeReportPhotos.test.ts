@@ -1,5 +1,5 @@
+import { buildPackedPhotoRecords } from '../../../../test/buildPhotoRecords';
 import { openTestServices, type TestServices } from '../../../../test/createTestDevice';
-import { buildPhotoRecords } from '../../../../test/report/buildPhotoRecords';
 import { readReportText } from '../../../../test/report/readReportText';
 import { seedRecords } from '../../../../test/seedRecords';
 import { ALL_PARTS } from '../../../domain/report/reportContent';
@@ -16,7 +16,7 @@ const REQUEST: ReportRequest = {
 
 async function seedPhotos(photoCount: number): Promise<{ services: TestServices; firstPath: string }> {
   const services = await openTestServices();
-  const records = buildPhotoRecords(photoCount);
+  const records = buildPackedPhotoRecords(photoCount);
   await seedRecords(services, records);
   return { services, firstPath: records.attachments[0]?.fileUri ?? '' };
 }
