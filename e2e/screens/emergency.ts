@@ -12,6 +12,24 @@ export const screenStates: ScreenState[] = [
   { name: 'card', scenario: 'sample', steps: openCard },
   { name: 'card-long-text', scenario: 'long-text', steps: openCard },
   {
+    name: 'card-error',
+    scenario: 'empty',
+    steps: async (user, text) => {
+      await user.startFailure('failing-reads');
+      await openCard(user, text);
+      await user.findControl('button', text.common.tryAgain);
+    },
+  },
+  {
+    name: 'pdf-preview',
+    scenario: 'sample',
+    steps: async (user, text) => {
+      await openCard(user, text);
+      await user.pressButton(text.emergency.sharePdf);
+      await user.page.frameLocator('iframe').locator('canvas').first().waitFor({ timeout: 60_000 });
+    },
+  },
+  {
     name: 'card-in-french',
     scenario: 'sample',
     steps: async (user, text) => {

@@ -25,6 +25,7 @@ export const screenStates: ScreenState[] = [
   { name: 'list', scenario: 'sample', steps: openMedicines },
   { name: 'list-empty', scenario: 'empty', steps: openMedicines },
   { name: 'list-long-text', scenario: 'long-text', steps: openMedicines },
+  { name: 'list-loading', scenario: 'sample,slow-reads', steps: openMedicines },
   { name: 'list-error', scenario: 'sample,failing-reads', steps: openMedicines },
   { name: 'notice-notifications-off', scenario: 'sample,denied', steps: openMedicines },
   { name: 'notice-inexact-alarms', scenario: 'sample,inexact-alarms', steps: openMedicines },
@@ -63,6 +64,7 @@ export const screenStates: ScreenState[] = [
     },
   },
   { name: 'history', scenario: 'sample', steps: openHistory },
+  { name: 'history-long-text', scenario: 'long-text', steps: openHistory },
   { name: 'history-empty', scenario: 'empty', steps: openHistory },
   { name: 'detail', scenario: 'sample', steps: (user, text) => openDetail(user, text, 'Cromolyn 200') },
   { name: 'detail-rescue', scenario: 'sample', steps: (user, text) => openDetail(user, text, 'Adrenaline') },
@@ -75,6 +77,11 @@ export const screenStates: ScreenState[] = [
     name: 'detail-stopped',
     scenario: 'sample',
     steps: (user, text) => openDetail(user, text, 'Montelukast'),
+  },
+  {
+    name: 'detail-long-text',
+    scenario: 'long-text',
+    steps: (user, text) => openDetail(user, text, 'Cetirizine'),
   },
   {
     name: 'detail-stop',
@@ -90,6 +97,14 @@ export const screenStates: ScreenState[] = [
     async steps(user, text) {
       await openDetail(user, text, 'Cetirizine');
       await user.pressButton(text.medicines.changeDose.action);
+    },
+  },
+  {
+    name: 'detail-delete',
+    scenario: 'sample',
+    async steps(user, text) {
+      await openDetail(user, text, 'Cetirizine');
+      await user.pressButton(text.medicines.detail.delete);
     },
   },
   { name: 'editor-new', scenario: 'empty', steps: openEditor },

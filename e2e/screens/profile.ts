@@ -11,6 +11,7 @@ export const screenStates: ScreenState[] = [
   { name: 'empty', scenario: 'empty', steps: openProfile },
   { name: 'view', scenario: 'sample', steps: openProfile },
   { name: 'view-long-text', scenario: 'long-text', steps: openProfile },
+  { name: 'view-error', scenario: 'empty,failing-reads', steps: openProfile },
   {
     name: 'editor-new',
     scenario: 'empty',

@@ -45,7 +45,7 @@ export const backup: Dictionary['backup'] = {
   },
   export: {
     title: 'Exportieren',
-    introTitle: 'Sichern Sie Ihren Verlauf',
+    introTitle: 'Sichern Sie Ihre Daten',
     introMessage:
       'Eine Sicherung enthält alle Ihre Daten, Fotos und Dokumente. Damit holen Sie alles auf ein neues Telefon.',
     contents: 'Das wird gesichert',

@@ -67,7 +67,7 @@ export const documents: Dictionary['documents'] = {
     title: 'Verknüpfte Werte',
     count: (count) => (count === 1 ? '1 verknüpfter Wert' : `${count} verknüpfte Werte`),
     prompt: 'Wert verknüpfen',
-    none: 'Verknüpfen Sie einen Wert, um dieses Dokument über ihn wiederzufinden.',
+    none: 'Verknüpfen Sie einen Wert, um dieses Dokument direkt vom Wert aus zu öffnen.',
     add: 'Neuen Wert hinzufügen',
     link: 'Gespeicherten Wert verknüpfen',
     unlink: (name) => `Verknüpfung mit ${name} lösen`,
@@ -78,14 +78,14 @@ export const documents: Dictionary['documents'] = {
   },
   sharing: {
     unavailable: 'Dieses Gerät kann keine Dateien teilen. Die Datei liegt hier:',
-    failed: 'Die Datei konnte nicht geteilt werden. Nichts ging verloren, bitte versuchen Sie es erneut.',
+    failed: 'Die Datei konnte nicht geteilt werden. Nichts ist verloren, bitte versuchen Sie es erneut.',
   },
   viewer: {
     opening: 'PDF wird geöffnet',
     pageLabel: 'Seite',
     previousPage: 'Vorherige Seite',
     nextPage: 'Nächste Seite',
-    openInSystemViewer: 'Im Viewer des Geräts öffnen',
+    openInSystemViewer: 'In der PDF-App öffnen',
     noSystemViewer: 'Keine App auf diesem Gerät konnte das PDF öffnen.',
     failures: {
       damaged: {
@@ -94,10 +94,10 @@ export const documents: Dictionary['documents'] = {
       },
       passwordProtected: {
         title: 'Dieses PDF braucht ein Passwort',
-        message: 'Der Viewer Ihres Geräts kann Sie danach fragen.',
+        message: 'Die PDF-App Ihres Geräts kann Sie danach fragen.',
       },
       unsupported: {
-        title: 'Dieses PDF öffnet sich im Viewer Ihres Geräts',
+        title: 'Dieses PDF öffnet sich in der PDF-App Ihres Geräts',
         message:
           'Um PDFs direkt hier zu lesen, aktualisieren Sie Ihr Gerät: iOS 18 oder das neueste Android System WebView.',
       },

@@ -2,7 +2,7 @@ import type { Dictionary } from '../en';
 
 export const emergency: Dictionary['emergency'] = {
   title: 'Notfallkarte',
-  medicalAlert: 'Medizinischer Hinweis',
+  medicalAlert: 'Medizinischer Warnhinweis',
   born: (date) => `Geboren am ${date}`,
   sections: {
     rescueMedicines: 'Notfallmedikamente',

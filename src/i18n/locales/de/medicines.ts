@@ -33,7 +33,7 @@ export const medicines: Dictionary['medicines'] = {
   list: {
     add: 'Medikament hinzufügen',
     emptyTitle: 'Noch keine Medikamente',
-    emptyMessage: 'Tragen Sie ein, was Sie nehmen, und lassen Sie sich erinnern.',
+    emptyMessage: 'Tragen Sie ein, was Sie regelmäßig oder bei Bedarf nehmen, und lassen Sie sich erinnern.',
     noneActiveTitle: 'Keine aktuellen Medikamente',
     current: 'Aktuelle Behandlungen',
     next: (date) => `wieder am ${date}`,
@@ -100,12 +100,12 @@ export const medicines: Dictionary['medicines'] = {
       const doses = doseCount === 1 ? '1 notierten Einnahme' : `${doseCount} notierten Einnahmen`;
       return `Es wird mit ${doses} aus Ihrem Verlauf entfernt.`;
     },
-    stopInstead: 'Um es im Verlauf zu behalten, wählen Sie stattdessen Beenden.',
+    stopInstead: 'Um es im Verlauf zu behalten, wählen Sie stattdessen „Beenden“.',
   },
   stop: {
     action: 'Beenden',
     title: (name) => `${name} beenden`,
-    message: 'Es kommt heute in den Verlauf, und die Erinnerungen enden.',
+    message: 'Die Behandlung endet heute und bleibt im Verlauf. Sie werden nicht mehr daran erinnert.',
     reason: 'Grund',
     reasons: ['Nebenwirkungen', 'Hat nicht geholfen', 'Ärztliche Entscheidung', 'Nicht mehr nötig'],
     confirm: 'Behandlung beenden',
@@ -121,7 +121,7 @@ export const medicines: Dictionary['medicines'] = {
     editTitle: 'Medikament bearbeiten',
     restartTitle: 'Wieder beginnen',
     editHint:
-      'Bearbeiten korrigiert einen Fehler. Für eine neue Dosis wählen Sie Dosis ändern, dann bleiben beide im Verlauf.',
+      'Bearbeiten korrigiert einen Fehler. Für eine neue Dosis wählen Sie „Dosis ändern“, dann bleiben beide im Verlauf.',
     name: 'Name',
     dose: 'Dosis',
     unit: 'Einheit',
@@ -156,7 +156,7 @@ export const medicines: Dictionary['medicines'] = {
     lastDay: (date) => `Letzter Tag: ${date}`,
     noDose: 'In diesen Zeitraum fällt keine Dosis.',
     stopReason: 'Grund für das Ende',
-    rescueHint: 'Steht auf Ihrer Notfallkarte zuerst',
+    rescueHint: 'Steht oben auf Ihrer Notfallkarte',
     more: 'Verfallsdatum und Notizen',
     expiryHint: 'Sie werden 30 Tage vorher und am Tag selbst erinnert.',
   },

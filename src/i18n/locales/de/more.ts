@@ -46,13 +46,13 @@ export const more: Dictionary['more'] = {
       backup: {
         title: 'Sichern Sie Ihre Daten selbst',
         paragraphs: [
-          'Ihr Tagebuch ist von iCloud- und Android-Sicherungen ausgenommen. Geht das Gerät verloren oder wird die App entfernt, bringt es nur ein anderswo gespeicherter Export zurück.',
+          'Ihr Tagebuch ist von iCloud- und Android-Sicherungen ausgenommen. Geht das Gerät verloren oder wird die App entfernt, lässt es sich nur aus einer anderswo gespeicherten Sicherung wiederherstellen.',
         ],
       },
       diary: {
         title: 'Ein Tagebuch, kein ärztlicher Rat',
         paragraphs: [
-          'Mastlight speichert, zählt und druckt, was Sie eingeben. Es stellt keine Diagnose, bewertet keine Befunde und empfiehlt keine Dosis. Folgen Sie im Notfall Ihrem ärztlichen Notfallplan und rufen Sie den Rettungsdienst.',
+          'Mastlight speichert, zählt und druckt, was Sie eingeben. Es stellt keine Diagnose, bewertet keine Werte und empfiehlt keine Dosis. Folgen Sie im Notfall Ihrem ärztlichen Notfallplan und rufen Sie den Rettungsdienst.',
         ],
       },
     },

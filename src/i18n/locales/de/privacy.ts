@@ -18,7 +18,7 @@ export const privacy: Dictionary['privacy'] = {
   erase: 'Alle Daten löschen',
   eraseHint: 'Setzt Mastlight auf den Anfang zurück',
   eraseWarning:
-    'Ihr Profil und alle Einträge, Fotos, Medikamente, Erinnerungen, Befunde, Termine und Dokumente auf diesem Gerät werden gelöscht. Nur eine anderswo gespeicherte Sicherung kann sie zurückbringen.',
+    'Ihr Profil und alle Einträge, Fotos, Medikamente, Erinnerungen, Werte, Termine und Dokumente auf diesem Gerät werden gelöscht. Nur eine anderswo gespeicherte Sicherung kann sie zurückbringen.',
   eraseWord: 'LÖSCHEN',
   eraseConfirm: 'Alles löschen',
   typeToConfirm: (word) => `Zum Bestätigen ${word} eingeben`,

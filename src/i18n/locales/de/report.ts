@@ -18,11 +18,11 @@ export const report: Dictionary['report'] = {
   },
   visitTitle: (date) => `Für Ihren Termin am ${date}`,
   visitMessage: 'Ihre Vorbereitungsliste steht auf der ersten Seite.',
-  visitExcluded: 'Schalten Sie Termine ein, um Ihre Vorbereitungsliste aufzunehmen.',
+  visitExcluded: 'Schalten Sie „Termine“ ein, um Ihre Vorbereitungsliste aufzunehmen.',
   visitClamped: 'Ihr letzter Termin liegt mehr als 2 Jahre zurück, daher umfasst der Bericht 2 Jahre.',
   include: 'Abschnitte',
   includeInfo:
-    'Die erste Seite ist eine Übersicht für Ihre Praxis, danach folgen die vollständigen Abschnitte. Was Sie ausschalten, erscheint nirgends, auch nicht in der Übersicht. Von außerhalb des Zeitraums enthält die Übersicht Ihre aktuellen Medikamente und den vorherigen Wert jedes Tests.',
+    'Die erste Seite ist eine Übersicht für Ihre Praxis, danach folgen die vollständigen Abschnitte. Was Sie ausschalten, erscheint nirgends, auch nicht in der Übersicht. Von außerhalb des Zeitraums enthält die Übersicht Ihre aktuellen Medikamente und den vorherigen Wert jeder Untersuchung.',
   sections: {
     profile: 'Profil',
     observations: 'Einträge',
@@ -54,12 +54,12 @@ export const report: Dictionary['report'] = {
   progress: {
     reading: 'Ihre Daten werden gesammelt',
     photos: (position, total) => `Foto ${position} von ${total} wird vorbereitet`,
-    printing: 'Die Seiten werden gesetzt',
+    printing: 'Die Seiten werden erstellt',
     label: 'Ihr Bericht wird erstellt',
   },
   failures: {
     timeout:
-      'Der Bericht hat zu lange gedauert. Nichts ist verloren. Wählen Sie einen kürzeren Zeitraum oder schalten Sie Fotos aus.',
+      'Der Bericht hat zu lange gedauert. Nichts ist verloren. Wählen Sie einen kürzeren Zeitraum oder schalten Sie „Fotos“ aus.',
     unexpected:
       'Der Bericht konnte nicht erstellt werden. Nichts ist verloren, bitte versuchen Sie es erneut.',
   },
@@ -133,19 +133,19 @@ export const report: Dictionary['report'] = {
     columns: {
       month: 'Monat',
       medicine: 'Medikament',
-      schedule: 'Einnahme',
+      schedule: 'Rhythmus',
       period: 'Zeitraum',
       takenAt: 'Genommen am',
       doses: 'Dosen',
       change: 'Änderung',
-      test: 'Test',
+      test: 'Untersuchung',
       value: 'Wert',
       comment: 'Kommentar',
       details: 'Details',
     },
     omittedPhotos: {
-      overLimit: 'Wegen der Dateigröße ausgelassen',
-      unreadable: 'Ausgelassen, weil die Datei nicht lesbar war',
+      overLimit: 'Wegen der Dateigröße weggelassen',
+      unreadable: 'Weggelassen, weil die Datei nicht lesbar war',
     },
   },
   medicineChanges: {

@@ -13,10 +13,10 @@ export const results: Dictionary['results'] = {
   emptyMessage: 'Sammeln Sie hier Tryptase, Blutbild und andere Laborwerte, und sehen Sie ihren Verlauf.',
   missing: 'Diesen Wert gibt es nicht mehr',
   allResults: 'Alle Werte',
-  orders: { date: 'Nach Datum', name: 'Nach Name' },
+  orders: { date: 'Nach Datum', name: 'Nach Namen' },
   switchOrder: {
-    date: 'Nach Datum. Stattdessen nach Name sortieren',
-    name: 'Nach Name. Stattdessen nach Datum sortieren',
+    date: 'Nach Datum. Stattdessen nach Namen sortieren',
+    name: 'Nach Namen. Stattdessen nach Datum sortieren',
   },
   fields: {
     testName: 'Untersuchung',

@@ -10,7 +10,7 @@ export const startup: Dictionary['startup'] = {
     keyStoreFailed: {
       title: 'Ihr Tagebuch ließ sich nicht entsperren',
       message:
-        'Dieses Gerät hat den Schlüssel zu Ihrem Tagebuch nicht freigegeben. Nichts ging verloren. Entsperren Sie das Gerät oder starten Sie es neu, und versuchen Sie es noch einmal.',
+        'Dieses Gerät hat den Schlüssel zu Ihrem Tagebuch nicht freigegeben. Nichts ist verloren. Entsperren Sie das Gerät oder starten Sie es neu, und versuchen Sie es noch einmal.',
     },
     keyLost: {
       title: 'Der Schlüssel zu Ihrem Tagebuch fehlt',
@@ -29,7 +29,7 @@ export const startup: Dictionary['startup'] = {
     },
     storageFull: {
       title: 'Der Speicher dieses Geräts ist voll',
-      message: 'Nichts ging verloren. Geben Sie Speicher frei und versuchen Sie es noch einmal.',
+      message: 'Nichts ist verloren. Geben Sie Speicher frei und versuchen Sie es noch einmal.',
     },
     eraseFailed: {
       title: 'Nicht alles konnte gelöscht werden',

@@ -49,7 +49,8 @@ export const backup: Dictionary['backup'] = {
       'Une sauvegarde contient toutes vos données, photos et documents. Elle permet de les retrouver sur un nouveau téléphone.',
     contents: 'Ce qu’elle contiendra',
     unencryptedTitle: 'Le fichier n’est pas chiffré',
-    unencryptedMessage: 'Toute personne qui l’a peut le lire. Gardez-le en lieu sûr, hors de ce téléphone.',
+    unencryptedMessage:
+      'Toute personne qui y a accès peut le lire. Gardez-le en lieu sûr, hors de ce téléphone.',
     create: 'Créer la sauvegarde',
     emptyTitle: 'Rien à exporter pour l’instant',
     emptyMessage: 'Dès que vous aurez ajouté quelque chose, vous pourrez le sauvegarder ici.',
@@ -108,7 +109,7 @@ export const backup: Dictionary['backup'] = {
       'Tout ce qui est sur cet appareil sera remplacé par la sauvegarde. Cette action est définitive.',
     currentContents: (counts) => `Actuellement sur cet appareil : ${counts}.`,
     nothingToLose: 'Cet appareil ne contient encore aucune donnée : vous n’avez rien à perdre.',
-    exportFirst: 'Exporter d’abord cet appareil',
+    exportFirst: 'Exporter d’abord mes données',
     restoring: 'Restauration de vos données',
     restoredTitle: 'Votre sauvegarde est restaurée',
     restoredMessage: 'Vos données, photos et documents sont de retour sur cet appareil.',

@@ -26,7 +26,7 @@ export const documents: Dictionary['documents'] = {
     preview: 'Aperçu',
     removeFile: 'Retirer le fichier',
     title: 'Titre',
-    titlePlaceholder: 'Par exemple : Ostéodensitométrie',
+    titlePlaceholder: 'Par exemple\u00a0: Ostéodensitométrie',
     category: 'Catégorie',
     fileRequired: 'Choisissez un fichier ou prenez une photo.',
     titleRequired: 'Donnez un titre au document.',
@@ -53,7 +53,7 @@ export const documents: Dictionary['documents'] = {
   },
   deletion: {
     action: 'Supprimer le document',
-    title: 'Supprimer ce document ?',
+    title: 'Supprimer ce document\u00a0?',
     message: 'Son fichier sera retiré de Mastlight. Cette action est définitive.',
     resultsKept: (count) =>
       count === 1 ? 'Le résultat lié est conservé.' : `Les ${count} résultats liés sont conservés.`,
@@ -73,7 +73,7 @@ export const documents: Dictionary['documents'] = {
     noCandidates: 'Aucun résultat sans document n’a été trouvé.',
   },
   sharing: {
-    unavailable: 'Cet appareil ne peut pas partager de fichiers. Le fichier se trouve ici :',
+    unavailable: 'Cet appareil ne peut pas partager de fichiers. Le fichier se trouve ici\u00a0:',
     failed: 'Le partage a échoué. Rien n’a été perdu, veuillez réessayer.',
   },
   viewer: {
@@ -95,7 +95,7 @@ export const documents: Dictionary['documents'] = {
       unsupported: {
         title: 'Ce PDF s’ouvre dans le lecteur de votre appareil',
         message:
-          'Pour lire les PDF ici, mettez votre appareil à jour : iOS 18, ou la dernière version d’Android System WebView.',
+          'Pour lire les PDF ici, mettez votre appareil à jour\u00a0: iOS 18, ou la dernière version d’Android System WebView.',
       },
       crashed: { title: 'Le lecteur s’est arrêté', message: 'Votre fichier est intact. Veuillez réessayer.' },
     },

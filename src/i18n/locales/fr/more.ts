@@ -38,8 +38,8 @@ export const more: Dictionary['more'] = {
       policy: {
         title: 'Politique de confidentialité',
         paragraphs: [
-          'Nous ne collectons rien : ni statistiques d’utilisation, ni données publicitaires, ni rapports d’erreur. Nous ne pouvons pas voir votre journal.',
-          'Seul ce que vous partagez quitte cet appareil : un rapport, un document ou une sauvegarde. Ces fichiers ne sont pas chiffrés, choisissez donc bien leurs destinataires.',
+          'Nous ne collectons rien\u00a0: ni statistiques d’utilisation, ni données publicitaires, ni rapports d’erreur. Nous ne pouvons pas voir votre journal.',
+          'Seul ce que vous partagez quitte cet appareil\u00a0: un rapport, un document ou une sauvegarde. Ces fichiers ne sont pas chiffrés, choisissez donc bien leurs destinataires.',
           'Internet ne sert qu’à ouvrir les deux pages web de Réglages et données, dont les sites ont leur propre politique. Vous pouvez tout effacer dans Confidentialité.',
         ],
       },

@@ -18,7 +18,7 @@ export const privacy: Dictionary['privacy'] = {
   erase: 'Effacer toutes les données',
   eraseHint: 'Remet Mastlight à neuf',
   eraseWarning:
-    'Votre profil et tous les éléments de cet appareil sont supprimés : observations, photos, médicaments, rappels, résultats, rendez-vous et documents. Seule une sauvegarde conservée ailleurs permet de les retrouver.',
+    'Votre profil et tous les éléments de cet appareil seront supprimés\u00a0: observations, photos, médicaments, rappels, résultats, rendez-vous et documents. Seule une sauvegarde conservée ailleurs permet de les retrouver.',
   eraseWord: 'EFFACER',
   eraseConfirm: 'Tout effacer',
   typeToConfirm: (word) => `Saisissez ${word} pour confirmer`,

@@ -30,5 +30,5 @@ export const reminders: Dictionary['reminders'] = {
   allowAlarms: 'Autoriser les alarmes',
   failedTitle: 'Certains rappels ne sont pas programmés',
   failedMessage: 'Vos données sont enregistrées, mais cet appareil n’a pas accepté tous les rappels.',
-  treatmentMissing: 'Ce médicament a été supprimé : aucune prise n’a été notée.',
+  treatmentMissing: 'Ce médicament a été supprimé\u00a0: aucune prise n’a été notée.',
 };

@@ -18,11 +18,11 @@ export const report: Dictionary['report'] = {
   },
   visitTitle: (date) => `Pour votre visite du ${date}`,
   visitMessage: 'Votre liste de préparation figure en première page.',
-  visitExcluded: 'Activez Rendez-vous pour inclure votre liste de préparation.',
+  visitExcluded: 'Activez «\u00a0Rendez-vous\u00a0» pour inclure votre liste de préparation.',
   visitClamped: 'Votre dernière visite remonte à plus de 2 ans\u00a0: le rapport couvre donc 2 ans.',
   include: 'Rubriques',
   includeInfo:
-    'La première page est un résumé pour votre médecin, suivi des rubriques complètes. Ce que vous désactivez n’apparaît nulle part, pas même dans le résumé. En dehors de la période, le résumé ajoute vos médicaments actuels et la valeur précédente de chaque analyse.',
+    'La première page est un résumé pour votre médecin, suivi des rubriques complètes. Ce que vous désactivez n’apparaît nulle part, pas même dans le résumé. En dehors de la période, le résumé ajoute vos traitements en cours et la valeur précédente de chaque analyse.',
   sections: {
     profile: 'Profil',
     observations: 'Observations',
@@ -45,8 +45,8 @@ export const report: Dictionary['report'] = {
   notesSummary: 'Des observations, médicaments et visites',
   language: 'Langue du rapport',
   photoLimit: (limit, totalCount) =>
-    `Seules les ${limit} photos les plus récentes sur ${totalCount} tiennent. Le rapport indique celles qui manquent.`,
-  nothingToReport: 'Rien à signaler sur cette période',
+    `Sur ${totalCount} photos, seules les ${limit} plus récentes sont incluses. Le rapport indique celles qui manquent.`,
+  nothingToReport: 'Aucune donnée sur cette période',
   chooseOtherRange: 'Choisissez une autre période, ou ajoutez d’abord une observation.',
   chooseOtherSections: 'Activez une rubrique qui contient des données sur cette période.',
   preview: 'Aperçu',
@@ -59,11 +59,11 @@ export const report: Dictionary['report'] = {
   },
   failures: {
     timeout:
-      'Le rapport a pris trop de temps. Rien n’est perdu. Essayez une période plus courte, ou désactivez Photos.',
+      'Le rapport a pris trop de temps. Rien n’est perdu. Essayez une période plus courte, ou désactivez «\u00a0Photos\u00a0».',
     unexpected: 'Le rapport n’a pas pu être créé. Rien n’est perdu, veuillez réessayer.',
   },
   sharingUnavailable: 'Le partage n’est pas disponible sur cet appareil',
-  savedAt: (path) => `Jusqu’au prochain démarrage de l’app, le rapport se trouve ici\u00a0: ${path}`,
+  savedAt: (path) => `Jusqu’au prochain démarrage de l’application, le rapport se trouve ici\u00a0: ${path}`,
   pdf: {
     title: 'Rapport de santé',
     fileName: 'Rapport-de-sante',
@@ -106,7 +106,7 @@ export const report: Dictionary['report'] = {
       triggers: 'Tous les déclencheurs, en nombre de jours',
     },
     seriousEvents: 'Événements graves signalés par le patient',
-    currentMedicines: 'Médicaments actuels',
+    currentMedicines: 'Traitements en cours',
     latestResults: 'Derniers résultats',
     questions: 'Questions pour cette visite',
     medicineChanges: 'Changements sur cette période',

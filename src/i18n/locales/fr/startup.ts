@@ -5,7 +5,7 @@ export const startup: Dictionary['startup'] = {
     encryptionUnavailable: {
       title: 'Cette copie de Mastlight ne peut pas chiffrer',
       message:
-        'Votre journal n’est jamais enregistré sans chiffrement : rien n’a été ouvert ni écrit. Installez la version actuelle de Mastlight.',
+        'Votre journal n’est jamais enregistré sans chiffrement\u00a0: rien n’a été ouvert ni écrit. Installez la version actuelle de Mastlight.',
     },
     keyStoreFailed: {
       title: 'Votre journal n’a pas pu être déverrouillé',
@@ -44,7 +44,7 @@ export const startup: Dictionary['startup'] = {
   stillFailing: 'Cela n’a pas encore fonctionné. Rien n’a été modifié.',
   restoreBackup: 'Restaurer une sauvegarde',
   startOver: 'Commencer un nouveau journal',
-  resetTitle: 'Supprimer le journal illisible ?',
+  resetTitle: 'Supprimer le journal illisible\u00a0?',
   resetMessage: 'Il sera définitivement supprimé de cet appareil, avec ses photos et ses documents.',
   restoreMessage:
     'Pour laisser la place à votre sauvegarde, il sera définitivement supprimé de cet appareil, avec ses photos et ses documents. Vérifiez d’abord que vous avez votre fichier de sauvegarde.',
