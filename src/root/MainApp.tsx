@@ -6,22 +6,27 @@ import { createQueryClient } from '../hooks/createQueryClient';
 import { ServicesContext } from '../hooks/useServices';
 import { createNavigationTheme } from '../navigation/createNavigationTheme';
 import { RootStack } from '../navigation/RootStack';
+import type { PickedFile } from '../platform/FilePicker';
 import type { Services } from '../services/Services';
 import { useTheme } from '../theme/useTheme';
 import { AppLockGate } from './AppLockGate';
 import { IdleRestarter } from './IdleRestarter';
 import { ReminderProvider } from './ReminderProvider';
 
-const IMPORT_STATE: InitialState = { routes: [{ name: 'Tabs' }, { name: 'Import' }] };
 const DOCUMENT_TITLE = { enabled: false };
 
 interface MainAppProps {
   services: Services;
-  shouldOpenImport: boolean;
+  /** A backup to open the app on, for its import. */
+  backupFiles: PickedFile[] | undefined;
+}
+
+function createImportState(files: PickedFile[]): InitialState {
+  return { routes: [{ name: 'Tabs' }, { name: 'Import', params: { files } }] };
 }
 
 /** The app once its database is open. */
-export function MainApp({ services, shouldOpenImport }: MainAppProps): ReactElement {
+export function MainApp({ services, backupFiles }: MainAppProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
@@ -30,7 +35,7 @@ export function MainApp({ services, shouldOpenImport }: MainAppProps): ReactElem
       <QueryClientProvider client={queryClient}>
         <NavigationContainer
           theme={navigationTheme}
-          initialState={shouldOpenImport ? IMPORT_STATE : undefined}
+          initialState={backupFiles && createImportState(backupFiles)}
           documentTitle={DOCUMENT_TITLE}
         >
           <AppLockGate>

@@ -4,22 +4,23 @@ import { OverlayProvider } from '../components/ui/OverlayProvider';
 import { ScreenFrame } from '../components/ui/ScreenFrame';
 import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
 import { EraseAllDataContext, useStorageLifecycle } from '../hooks/useStorageLifecycle';
+import type { PickedFile } from '../platform/FilePicker';
 import { StorageFailureScreen } from '../screens/startup/StorageFailureScreen';
 import { MainApp } from './MainApp';
 
 /** Opens the database, then shows the app or the reason why it cannot run. */
 export function Startup(): ReactElement {
   const { launchResult, reopenStorage, resetStorage } = useStorageLifecycle();
-  const [shouldOpenImport, setShouldOpenImport] = useState(false);
+  const [backupFiles, setBackupFiles] = useState<PickedFile[]>();
   useHideSplashScreen(launchResult !== null);
 
   const eraseAllData = useCallback(() => {
-    setShouldOpenImport(false);
+    setBackupFiles(undefined);
     void resetStorage();
   }, [resetStorage]);
 
-  function startRestore(): void {
-    setShouldOpenImport(true);
+  function startRestore(files: PickedFile[]): void {
+    setBackupFiles(files);
     void resetStorage();
   }
 
@@ -44,7 +45,7 @@ export function Startup(): ReactElement {
   }
   return (
     <EraseAllDataContext value={eraseAllData}>
-      <MainApp services={launchResult.services} shouldOpenImport={shouldOpenImport} />
+      <MainApp services={launchResult.services} backupFiles={backupFiles} />
     </EraseAllDataContext>
   );
 }

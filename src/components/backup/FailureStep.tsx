@@ -16,6 +16,8 @@ interface FailureStepProps {
   detail: string;
   actionLabel: string;
   onAction: () => void;
+  /** Required outside the navigator. */
+  onBack?: () => void;
 }
 
 export function FailureStep({
@@ -24,11 +26,16 @@ export function FailureStep({
   detail,
   actionLabel,
   onAction,
+  onBack,
 }: FailureStepProps): ReactElement {
   const { backup } = useLocalization().text;
   useAnnouncement(`${problem.title}. ${problem.message} ${backup.nothingChanged}`);
   return (
-    <StackScreen title={screenTitle} footer={<Button label={actionLabel} onPress={onAction} />}>
+    <StackScreen
+      title={screenTitle}
+      onBack={onBack}
+      footer={<Button label={actionLabel} onPress={onAction} />}
+    >
       <EmptyState icon={CircleAlert} iconColor="error" {...problem}>
         <AppText variant="label" align="center">
           {backup.nothingChanged}

@@ -16,14 +16,17 @@ interface ProgressStepProps {
   icon: LucideIcon;
   title: string;
   task: { progress: number; cancelTask: () => void };
+  /** Required outside the navigator. */
+  onBack?: () => void;
 }
 
-export function ProgressStep({ screenTitle, icon, title, task }: ProgressStepProps): ReactElement {
+export function ProgressStep({ screenTitle, icon, title, task, onBack }: ProgressStepProps): ReactElement {
   const { backup, common } = useLocalization().text;
   useAnnouncement(title);
   return (
     <StackScreen
       title={screenTitle}
+      onBack={onBack}
       footer={<Button variant="secondary" label={common.cancel} onPress={task.cancelTask} />}
     >
       <EmptyState icon={icon} title={title} message={backup.keepOpen}>

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import type { PickedFile } from '../../platform/FilePicker';
 import { commitImport } from '../../services/backup/commitImport';
 import { discardImport, stageImport, type StagedImport } from '../../services/backup/stageImport';
@@ -13,7 +13,7 @@ interface ImportStaging extends CancellableTask<StagedImport, PickedFile[]> {
 }
 
 /** Picks and validates a backup. Its staged files are removed when another is picked, and on unmount. */
-export function useImportStaging(): ImportStaging {
+export function useImportStaging(initialFiles?: PickedFile[]): ImportStaging {
   const services = useServices();
   const task = useCancellableTask((_, options, files: PickedFile[]) => stageImport(services, files, options));
   const picker = useMutation({
@@ -23,7 +23,9 @@ export function useImportStaging(): ImportStaging {
     },
   });
   const stagedImport = task.output;
+  const startStaging = useEffectEvent(task.startTask);
 
+  useEffect(() => initialFiles && startStaging(initialFiles), [initialFiles]);
   useEffect(() => stagedImport && (() => void discardImport(stagedImport)), [stagedImport]);
 
   return {

@@ -14,10 +14,10 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { formatImportProblem } from '../../i18n/formatBackupProblem';
 import type { StackRouteProps } from '../../navigation/routes';
 
-export function ImportScreen({ navigation }: StackRouteProps<'Import'>): ReactElement {
+export function ImportScreen({ navigation, route }: StackRouteProps<'Import'>): ReactElement {
   const localization = useLocalization();
   const labels = localization.text.backup.import;
-  const staging = useImportStaging();
+  const staging = useImportStaging(route.params?.files);
 
   if (staging.isRunning) {
     return (

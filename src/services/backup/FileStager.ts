@@ -1,82 +1,46 @@
 import { listPendingPaths } from '../../data/repositories/pendingFileRepository';
-import { MAX_ATTACHMENT_BYTES, type Attachment } from '../../domain/attachments/attachment';
-import { BackupError, createRecordError, createRecordReference } from '../../domain/backup/BackupError';
-import { Base64Aligner } from '../../domain/backup/Base64Aligner';
-import type { IntegrityChecker } from '../../domain/backup/IntegrityChecker';
+import type { Attachment } from '../../domain/attachments/attachment';
+import type { FilePiece } from '../../domain/backup/FileChecker';
 import { createAttachmentPath, getFileExtension } from '../files/filePaths';
 import { removePendingFiles, writePendingFile } from '../files/pendingFiles';
 import type { Services } from '../Services';
-
-interface StagedFile {
-  path: string;
-  /** Null when the base64 is invalid. */
-  byteCount: number | null;
-}
 
 const DEFAULT_MIME_TYPE = 'image/jpeg';
 
 /** Writes the files of a backup under new random names, each listed as pending until the import commits. */
 export class FileStager {
-  private readonly filesById = new Map<string, StagedFile>();
+  private readonly pathsById = new Map<string, string>();
   private readonly writtenPaths = new Set<string>();
-  private aligner = new Base64Aligner();
   private currentPath: string | null = null;
 
   constructor(private readonly services: Services) {}
 
   listPaths(): string[] {
-    return [...this.filesById.values()].map(({ path }) => path);
+    return [...this.pathsById.values()];
   }
 
   getPath(attachmentId: string): string {
-    const file = this.filesById.get(attachmentId);
-    if (!file) throw new Error(`attachment ${attachmentId} has no staged file`);
-    return file.path;
+    const path = this.pathsById.get(attachmentId);
+    if (path === undefined) throw new Error(`attachment ${attachmentId} has no staged file`);
+    return path;
   }
 
-  async addData(base64: string, mimeType: string | null): Promise<void> {
-    const groups = this.aligner.alignPiece(base64);
-    if (this.aligner.byteCount > MAX_ATTACHMENT_BYTES) {
-      throw new BackupError({ type: 'limitExceeded' }, `a file exceeds ${MAX_ATTACHMENT_BYTES} bytes`);
-    }
-    await this.writeGroups(groups, mimeType ?? DEFAULT_MIME_TYPE);
-  }
-
-  async finishFile(id: unknown): Promise<void> {
-    if (typeof id !== 'string' || this.filesById.has(id)) {
-      const detail = `files[].id must be a unique string, received ${JSON.stringify(id)}`;
-      throw createRecordError('invalidRecord', createRecordReference('attachments', null), detail);
-    }
-    await this.writeGroups(this.aligner.getLastGroup(), DEFAULT_MIME_TYPE);
-    const byteCount = this.aligner.isValid ? this.aligner.byteCount : null;
-    this.filesById.set(id, { path: this.currentPath ?? '', byteCount });
-    this.aligner = new Base64Aligner();
+  async writePiece(piece: FilePiece): Promise<void> {
+    if (piece.type === 'fileData') return this.writeGroups(piece.base64, piece.mimeType ?? DEFAULT_MIME_TYPE);
+    await this.writeGroups(piece.base64, DEFAULT_MIME_TYPE);
+    if (this.currentPath !== null) this.pathsById.set(piece.id, this.currentPath);
     this.currentPath = null;
   }
 
-  /** Checks that the files are exactly those of the attachments, and complete on disk. */
-  async matchAttachments(checker: IntegrityChecker): Promise<void> {
-    const unmatchedIds = new Set(this.filesById.keys());
-    for (const attachment of checker.listAttachments()) {
-      const { id, sizeBytes } = attachment;
-      const file = this.filesById.get(id);
-      const owner = checker.getOwnerReference(id);
-      if (!file) throw createRecordError('missingAttachment', owner, `files has no entry with id ${id}`);
-      if (file.byteCount !== sizeBytes) {
-        const detail = `file ${id} must have ${sizeBytes} bytes, received ${file.byteCount ?? 'invalid base64'}`;
-        throw createRecordError('damagedAttachment', owner, detail);
+  /** Gives each file the extension of its attachment, and checks that it is complete on disk. */
+  async finishFiles(attachments: readonly Attachment[]): Promise<void> {
+    for (const attachment of attachments) {
+      await this.correctExtension(attachment);
+      const path = this.getPath(attachment.id);
+      const storedByteCount = await this.services.fileStore.getSize(path);
+      if (storedByteCount !== attachment.sizeBytes) {
+        throw new Error(`${path} must have ${attachment.sizeBytes} bytes, received ${storedByteCount}`);
       }
-      await this.correctExtension(file, attachment);
-      const storedByteCount = await this.services.fileStore.getSize(file.path);
-      if (storedByteCount !== sizeBytes) {
-        throw new Error(`${file.path} must have ${sizeBytes} bytes, received ${storedByteCount}`);
-      }
-      unmatchedIds.delete(id);
-    }
-    const [unmatchedId] = unmatchedIds;
-    if (unmatchedId !== undefined) {
-      const detail = `file ${unmatchedId} has no attachment record`;
-      throw createRecordError('invalidRecord', createRecordReference('attachments', null), detail);
     }
   }
 
@@ -97,13 +61,14 @@ export class FileStager {
   }
 
   /** Viewers go by the extension, and a file's data may come before its type is known. */
-  private async correctExtension(file: StagedFile, { mimeType }: Attachment): Promise<void> {
+  private async correctExtension({ id, mimeType }: Attachment): Promise<void> {
     const { fileStore } = this.services;
-    const previousPath = file.path;
+    const previousPath = this.getPath(id);
     if (previousPath.endsWith(`.${getFileExtension(mimeType)}`)) return;
-    file.path = await this.createFile(mimeType, (path) =>
+    const correctedPath = await this.createFile(mimeType, (path) =>
       fileStore.copyFile(fileStore.getUri(previousPath), path),
     );
+    this.pathsById.set(id, correctedPath);
     await removePendingFiles(this.services, [previousPath]);
   }
 

@@ -1,51 +1,28 @@
-import { BackupError } from '../../domain/backup/BackupError';
 import type { RecordLists } from '../../domain/backup/backupFormat';
-import type { BackupEvent } from '../../domain/backup/BackupParser';
-import { RecordCollector } from '../../domain/backup/RecordCollector';
+import { ContentChecker, type CheckedContent } from '../../domain/backup/ContentChecker';
 import type { Services } from '../Services';
 import { createWorkingDirectoryPath, deleteWorkingDirectory, readText, writeText } from './fileAccess';
 import { FileStager } from './FileStager';
+import type { BackupSink } from './readBackup';
 
 /** Holds the content of a backup on disk between its validation and its commit. */
-export class StagingArea {
+export class StagingArea implements BackupSink {
   readonly directory = createWorkingDirectoryPath();
-  readonly records = new RecordCollector();
+  readonly checker = new ContentChecker();
+  readonly records = this.checker.records;
   readonly files: FileStager;
   batchCount = 0;
   isRemoved = false;
-
-  /** Held back, because the rest of the file may show a better cause: another format or a newer schema. */
-  private contentError: BackupError | null = null;
 
   constructor(private readonly services: Services) {
     this.files = new FileStager(services);
   }
 
-  async addEvents(events: readonly BackupEvent[]): Promise<void> {
-    if (this.contentError) return;
-    try {
-      for (const event of events) {
-        if (event.type === 'record') this.records.addRecord(event.kind, event.record);
-        else if (event.type === 'fileData') await this.files.addData(event.base64, event.mimeType);
-        else await this.files.finishFile(event.id);
-      }
-    } catch (error) {
-      if (!(error instanceof BackupError) || error.problem.type === 'limitExceeded') throw error;
-      this.contentError = error;
-      return;
-    }
-
-    const batch = this.records.takeBatch();
+  async storeContent({ batch, filePieces }: CheckedContent): Promise<void> {
+    for (const piece of filePieces) await this.files.writePiece(piece);
     if (!batch) return;
     await writeText(this.services.fileStore, this.getBatchPath(this.batchCount), JSON.stringify(batch));
     this.batchCount += 1;
-  }
-
-  /** Call it after the last event of the last part. */
-  async checkContent(): Promise<void> {
-    if (this.contentError) throw this.contentError;
-    this.records.checker.checkReferences();
-    await this.files.matchAttachments(this.records.checker);
   }
 
   /** Returns records that are ready to be stored. */

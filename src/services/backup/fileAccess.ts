@@ -1,4 +1,5 @@
 import { BackupError } from '../../domain/backup/BackupError';
+import type { FilePicker, PickedFile } from '../../platform/FilePicker';
 import type { FileStore } from '../../platform/FileStore';
 import { createId } from '../createId';
 import { TEMPORARY_DIRECTORY } from '../files/filePaths';
@@ -13,6 +14,14 @@ export function createWorkingDirectoryPath(): string {
 /** Never rejects: the next launch deletes what is left. */
 export async function deleteWorkingDirectory(fileStore: FileStore, directory: string): Promise<void> {
   await fileStore.deleteDirectory(directory).catch(() => undefined);
+}
+
+/** Never rejects: the system clears the picker's copies in time. */
+export async function releasePickedFiles(
+  filePicker: FilePicker,
+  files: readonly PickedFile[],
+): Promise<void> {
+  await Promise.allSettled(files.map((file) => filePicker.releaseFile(file)));
 }
 
 export async function checkFreeSpace(fileStore: FileStore, requiredByteCount: number): Promise<void> {

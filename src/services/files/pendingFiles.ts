@@ -57,9 +57,9 @@ export async function deleteAttachmentRecords(
 
 /** Removes what the previous run left. Call it before any workflow lists a new path. */
 export async function removeLeftoverFiles(services: Services): Promise<void> {
-  const paths = await services.database.runRead(listPendingPaths);
+  // The directory goes at once: a restore can start writing there before the database has answered.
   await Promise.all([
     services.fileStore.deleteDirectory(TEMPORARY_DIRECTORY),
-    removePendingFiles(services, paths),
+    services.database.runRead(listPendingPaths).then((paths) => removePendingFiles(services, paths)),
   ]);
 }

@@ -48,7 +48,7 @@ export const startup: Dictionary['startup'] = {
   resetTitle: 'Das unlesbare Tagebuch entfernen?',
   resetMessage: 'Es wird mit seinen Fotos und Dokumenten endgültig von diesem Gerät gelöscht.',
   restoreMessage:
-    'Um Platz für Ihre Sicherung zu machen, wird es mit seinen Fotos und Dokumenten endgültig von diesem Gerät gelöscht. Prüfen Sie zuerst, ob Sie Ihre Sicherungsdatei haben.',
+    'Ihre Sicherung ist vollständig und lässt sich wiederherstellen. Dafür wird das unlesbare Tagebuch mit seinen Fotos und Dokumenten endgültig von diesem Gerät gelöscht.',
   resetConfirm: 'Entfernen und fortfahren',
   crashTitle: 'Etwas ist schiefgelaufen',
   crashMessage:

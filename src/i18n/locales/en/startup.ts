@@ -44,7 +44,7 @@ export const startup = {
   resetTitle: 'Remove the unreadable journal?',
   resetMessage: 'It will be deleted from this device for good, with its photos and documents.',
   restoreMessage:
-    'To make room for your backup, it will be deleted from this device for good, with its photos and documents. Make sure you have your backup file first.',
+    'Your backup is complete and can be restored. To make room for it, the unreadable journal will be deleted from this device for good, with its photos and documents.',
   resetConfirm: 'Remove and continue',
   crashTitle: 'Something went wrong',
   crashMessage: 'Everything you saved is safe. Try again to go back to your journal.',

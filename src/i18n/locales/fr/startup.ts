@@ -47,7 +47,7 @@ export const startup: Dictionary['startup'] = {
   resetTitle: 'Supprimer le journal illisible\u00a0?',
   resetMessage: 'Il sera définitivement supprimé de cet appareil, avec ses photos et ses documents.',
   restoreMessage:
-    'Pour laisser la place à votre sauvegarde, il sera définitivement supprimé de cet appareil, avec ses photos et ses documents. Vérifiez d’abord que vous avez votre fichier de sauvegarde.',
+    'Votre sauvegarde est complète et peut être restaurée. Pour lui laisser la place, le journal illisible sera définitivement supprimé de cet appareil, avec ses photos et ses documents.',
   resetConfirm: 'Supprimer et continuer',
   crashTitle: 'Un problème est survenu',
   crashMessage: 'Tout ce que vous avez enregistré est intact. Réessayez pour revenir à votre journal.',
