@@ -16,10 +16,10 @@ export function formatDoseUnit({ text }: Localization, unit: DoseUnit, amount: n
   return isUnitSymbol(unit) ? text.medicines.unitSymbols[unit] : text.medicines.unitWords[unit](amount);
 }
 
-/** Returns "10 mg" or "2 tablets", and "" without an amount. */
+/** Returns "10 mg" or "2 tablets", joined by a no-break space, and "" without an amount. */
 export function formatDose(localization: Localization, amount: number | null, unit: DoseUnit): string {
   if (amount === null) return '';
-  return `${localization.formatNumber(amount)} ${formatDoseUnit(localization, unit, amount)}`;
+  return `${localization.formatNumber(amount)}\u00a0${formatDoseUnit(localization, unit, amount)}`;
 }
 
 type NamedDose = Pick<Treatment, 'name' | 'dose' | 'doseUnit'>;

@@ -14,11 +14,11 @@ const english = createLocalization('en', LOCALES['en-GB']);
 
 describe('formatDose', () => {
   it.each([
-    ['en-GB', 10, 'mg', '10 mg'],
-    ['en-GB', 1, 'drops', '1 drop'],
-    ['en-GB', 1.5, 'tablet', '1.5 tablets'],
-    ['fr-FR', 1.5, 'tablet', '1,5 comprimé'],
-    ['de-DE', 20000, 'IU', '20000 IE'],
+    ['en-GB', 10, 'mg', '10\u00a0mg'],
+    ['en-GB', 1, 'drops', '1\u00a0drop'],
+    ['en-GB', 1.5, 'tablet', '1.5\u00a0tablets'],
+    ['fr-FR', 1.5, 'tablet', '1,5\u00a0comprimé'],
+    ['de-DE', 20000, 'IU', '20000\u00a0IE'],
   ] as const)('prints in %s %s %s as "%s"', (localeTag, amount, unit, expectedText) => {
     expect(formatDose(createLocalization('system', LOCALES[localeTag]), amount, unit)).toBe(expectedText);
   });
@@ -27,7 +27,7 @@ describe('formatDose', () => {
 describe('formatCompactTreatmentTitle', () => {
   it.each([
     [10, 'mg', 'Cetirizine 10mg'],
-    [2, 'tablet', 'Cetirizine 2 tablets'],
+    [2, 'tablet', 'Cetirizine 2\u00a0tablets'],
     [null, 'mg', 'Cetirizine'],
   ] as const)('prints %s %s as "%s"', (dose, doseUnit, expectedText) => {
     expect(formatCompactTreatmentTitle(english, buildTreatment({ dose, doseUnit }))).toBe(expectedText);
