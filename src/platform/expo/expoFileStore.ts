@@ -1,7 +1,8 @@
 import { File, FileMode, Paths } from 'expo-file-system';
 
+import { StorageFullError } from '../errors';
 import type { FileReader, FileStore, FileWriter } from '../FileStore';
-import { runFileWrite } from './nativeErrors';
+import { isStorageFull, runFileWrite } from './nativeErrors';
 import { getPrivateDirectory } from './privateDirectory';
 import { deleteIfExists, FILES_DIRECTORY_NAME, getPrivateFile, prepareOutputFile } from './privateFiles';
 import { runAsPromise } from './runAsPromise';
@@ -30,6 +31,14 @@ function openWriter(path: string): FileWriter {
   };
 }
 
+async function appendBase64(path: string, base64: string): Promise<void> {
+  // On a full disk the iOS append raises an Objective-C exception, which Swift cannot catch.
+  if (isStorageFull(base64.length)) {
+    throw new StorageFullError(`appending to ${path} needs ${base64.length} bytes of free space`);
+  }
+  await runFileWrite(() => getPrivateFile(path).write(base64, { encoding: 'base64', append: true }));
+}
+
 export const expoFileStore: FileStore = {
   getUri: (path) => getPrivateFile(path).uri,
   getSize: (path) => runAsPromise(() => getFileSize(path)),
@@ -43,11 +52,7 @@ export const expoFileStore: FileStore = {
   readBase64: (path) => getPrivateFile(path).base64(),
   writeBase64: (path, base64) =>
     runFileWrite(() => prepareOutputFile(path).write(base64, { encoding: 'base64' }), base64.length),
-  appendBase64: (path, base64) =>
-    runFileWrite(
-      () => getPrivateFile(path).write(base64, { encoding: 'base64', append: true }),
-      base64.length,
-    ),
+  appendBase64,
   openReader: (path) => runAsPromise(() => openReader(path)),
   openWriter: (path) => runFileWrite(() => openWriter(path)),
   deleteFile: (path) => runAsPromise(() => deleteIfExists(getPrivateFile(path))),

@@ -27,6 +27,21 @@ describe('expoFileStore', () => {
     expect(readText(`${FILES_URI}/photos/2027/a.txt`)).toBe('hi');
   });
 
+  it('appends decoded base64 to the existing content', async () => {
+    writeText(`${FILES_URI}/a.txt`, 'oh ');
+
+    await expoFileStore.appendBase64('a.txt', 'aGk=');
+
+    expect(readText(`${FILES_URI}/a.txt`)).toBe('oh hi');
+  });
+
+  it('refuses to append on a full disk', async () => {
+    writeText(`${FILES_URI}/a.txt`, 'oh ');
+    Paths.availableDiskSpace = 0;
+
+    await expect(expoFileStore.appendBase64('a.txt', 'aGk=')).rejects.toThrow(StorageFullError);
+  });
+
   it('replaces an existing file on copy', async () => {
     writeText('file:///cache/source', 'new');
     writeText(`${FILES_URI}/a.txt`, 'old');

@@ -134,9 +134,12 @@ export class File extends Entry {
     return Promise.resolve(disk.files.get(this.uri)!.toString('base64'));
   }
 
-  write(content: string, { encoding }: { encoding?: BufferEncoding } = {}): Promise<void> {
-    this.create({ overwrite: true });
-    disk.files.set(this.uri, Buffer.from(content, encoding));
+  write(
+    content: string,
+    { encoding, append }: { encoding?: BufferEncoding; append?: boolean } = {},
+  ): Promise<void> {
+    if (!append || !this.exists) this.create({ overwrite: true });
+    disk.files.set(this.uri, Buffer.concat([disk.files.get(this.uri)!, Buffer.from(content, encoding)]));
     return Promise.resolve();
   }
 
