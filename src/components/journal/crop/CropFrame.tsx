@@ -86,6 +86,8 @@ export function CropFrame({
         source={{ uri }}
         cachePolicy="memory"
         accessibilityLabel=""
+        // On Android, `onLoad` reports the decoded size, and the crop needs the real one.
+        allowDownscaling={false}
         onLoad={({ source }) => onImageLoad(source)}
         style={[styles.image, imageBox]}
       />

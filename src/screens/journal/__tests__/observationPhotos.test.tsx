@@ -74,6 +74,17 @@ describe('photos in the editor', () => {
     expect(device.fileStore.listPaths()).toHaveLength(2);
   });
 
+  it('decodes the photo to crop at its real size', async () => {
+    const { device } = await renderApp();
+    await openEditor();
+    await addPhoto(device);
+
+    await pressControl('Photo 1 of 1');
+
+    const images = screen.container.queryAll(({ props }) => props.allowDownscaling === false);
+    expect(images).toHaveLength(1);
+  });
+
   it('removes a photo', async () => {
     const { device } = await renderApp();
     await openEditor();
