@@ -43,5 +43,5 @@ export type TabRouteProps<Name extends keyof TabRoutes> = CompositeScreenProps<
 >;
 
 export type ScreenMap<Names extends keyof StackRoutes> = {
-  [Name in Names]?: ComponentType<StackRouteProps<Name>>;
+  [Name in Names]: ComponentType<StackRouteProps<Name>>;
 };
