@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { TaskCancelledError, type TaskOptions } from '../../services/backup/ProgressTracker';
+import type { TaskOptions } from '../../services/backup/ProgressTracker';
+import { TaskCancelledError } from '../../services/cancellation';
 import type { Services } from '../../services/Services';
 import { useServiceMutation } from '../useServiceMutation';
 

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import type { PickedFile } from '../../platform/FilePicker';
 import { checkBackup } from '../../services/backup/checkBackup';
 import { releasePickedFiles } from '../../services/backup/fileAccess';
-import { TaskCancelledError } from '../../services/backup/ProgressTracker';
+import { TaskCancelledError } from '../../services/cancellation';
 import { useDevice } from '../useDevice';
 
 type RecoveryState =

@@ -1,11 +1,9 @@
+import { throwIfCancelled } from '../cancellation';
+
 export interface TaskOptions {
   signal?: AbortSignal;
   /** Receives a number from 0 to 1. */
   onProgress?: (fraction: number) => void;
-}
-
-export class TaskCancelledError extends Error {
-  override name = 'TaskCancelledError';
 }
 
 const YIELD_INTERVAL_MS = 100;
@@ -28,6 +26,6 @@ export class ProgressTracker {
       await new Promise((resolve) => setTimeout(resolve, 0));
       this.lastYieldMs = performance.now();
     }
-    if (this.options.signal?.aborted) throw new TaskCancelledError('the task was cancelled');
+    throwIfCancelled(this.options.signal);
   }
 }

@@ -1,4 +1,5 @@
 import type { DeviceServices } from '../../platform/DeviceServices';
+import { TaskCancelledError, throwIfCancelled } from '../cancellation';
 import { createTemporaryPath } from '../files/filePaths';
 import type { PrintDocument } from './renderPrintDocument';
 
@@ -8,14 +9,6 @@ export class PdfTimeoutError extends Error {
   override name = 'PdfTimeoutError';
 }
 
-export class PdfCancelledError extends Error {
-  override name = 'PdfCancelledError';
-}
-
-export function throwIfCancelled(signal?: AbortSignal): void {
-  if (signal?.aborted) throw new PdfCancelledError('signal was aborted');
-}
-
 function waitForPrinter(printing: Promise<void>, signal?: AbortSignal): Promise<void> {
   let timer: ReturnType<typeof setTimeout>;
   return new Promise<void>((resolve, reject) => {
@@ -23,7 +16,7 @@ function waitForPrinter(printing: Promise<void>, signal?: AbortSignal): Promise<
       () => reject(new PdfTimeoutError(`createPdf did not settle within ${PDF_TIMEOUT_MS} ms`)),
       PDF_TIMEOUT_MS,
     );
-    signal?.addEventListener('abort', () => reject(new PdfCancelledError('signal was aborted')));
+    signal?.addEventListener('abort', () => reject(new TaskCancelledError()));
     printing.then(resolve, reject);
   }).finally(() => clearTimeout(timer));
 }

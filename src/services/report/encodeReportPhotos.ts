@@ -7,8 +7,8 @@ import {
   type ReportPhoto,
 } from '../../domain/report/reportPhotos';
 import { UnreadableImageError } from '../../platform/errors';
+import { throwIfCancelled } from '../cancellation';
 import { createTemporaryPath } from '../files/filePaths';
-import { throwIfCancelled } from '../pdf/createPdfFile';
 import type { Services } from '../Services';
 
 /** Tried in order until the photo fits its share of the byte limit. */

@@ -4,9 +4,9 @@ import { listOrphanPaths, readSnapshot } from '../../../../test/backup/deviceSna
 import { openSeededServices } from '../../../../test/backup/seedHistory';
 import { createFormValues } from '../../../domain/observations/observationForm';
 import { storePickedPhoto } from '../../attachments/storePhoto';
+import { TaskCancelledError } from '../../cancellation';
 import { loadDraft, saveDraft } from '../../observations/draftService';
 import { commitImport } from '../commitImport';
-import { TaskCancelledError } from '../ProgressTracker';
 import { discardImport, stageImport } from '../stageImport';
 
 const NEW_DATA = { attachments: [{ id: 'photo-1' }, { id: 'pdf-1' }] };

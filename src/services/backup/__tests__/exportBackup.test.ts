@@ -6,9 +6,9 @@ import { buildAttachment, buildDoctor, buildObservation } from '../../../../test
 import { openTestServices } from '../../../../test/createTestDevice';
 import { setTimeZone } from '../../../../test/timeZone';
 import { MAX_RECORD_LENGTH } from '../../../domain/backup/backupFormat';
+import { TaskCancelledError } from '../../cancellation';
 import { deleteObservation } from '../../observations/observationService';
 import { exportBackup } from '../exportBackup';
-import { TaskCancelledError } from '../ProgressTracker';
 
 async function exportJson(services) {
   const [file] = await exportFiles(services);

@@ -1,5 +1,6 @@
 import { createTestDevice } from '../../../../test/createTestDevice';
-import { createPdfFile, PDF_TIMEOUT_MS, PdfCancelledError, PdfTimeoutError } from '../createPdfFile';
+import { TaskCancelledError } from '../../cancellation';
+import { createPdfFile, PDF_TIMEOUT_MS, PdfTimeoutError } from '../createPdfFile';
 import { getPageLayout } from '../pageLayout';
 
 const REQUEST = { document: { html: '', page: getPageLayout(null) }, baseName: 'Report' };
@@ -29,6 +30,6 @@ describe('createPdfFile', () => {
     const creation = createPdfFile(UNRESPONSIVE_DEVICE, { ...REQUEST, signal: controller.signal });
     controller.abort();
 
-    await expect(creation).rejects.toThrow(PdfCancelledError);
+    await expect(creation).rejects.toThrow(TaskCancelledError);
   });
 });

@@ -5,7 +5,7 @@ import { seedRecords } from '../../../../test/seedRecords';
 import { ALL_PARTS } from '../../../domain/report/reportContent';
 import { MAX_EMBEDDED_PHOTO_BYTES, MAX_REPORT_PHOTO_COUNT } from '../../../domain/report/reportPhotos';
 import { StorageFullError } from '../../../platform/errors';
-import { PdfCancelledError } from '../../pdf/createPdfFile';
+import { TaskCancelledError } from '../../cancellation';
 import { buildReport, type ReportProgress, type ReportRequest } from '../buildReport';
 
 const REQUEST: ReportRequest = {
@@ -100,7 +100,7 @@ describe('the photos of a report', () => {
 
     const build = buildReport(services, REQUEST, { signal: controller.signal, onProgress });
 
-    await expect(build).rejects.toThrow(PdfCancelledError);
+    await expect(build).rejects.toThrow(TaskCancelledError);
     expect(services.imageEncoder.requests).toHaveLength(1);
   });
 });
