@@ -4,9 +4,16 @@ import { useErrorToast } from './useErrorToast';
 import { useLocalization } from './useLocalization';
 import { useToast } from './useToast';
 
-type ConfirmDelete = (recordId: string, question: { title: string; message: string }) => Promise<void>;
+interface DeletionText {
+  title: string;
+  message: string;
+  /** The toast after the deletion. Defaults to "Deleted". */
+  doneMessage?: string;
+}
 
-/** Returns a function that asks `question`, runs `deleteMutation` if the user agrees, and reports the outcome. */
+type ConfirmDelete = (recordId: string, text: DeletionText) => Promise<void>;
+
+/** Returns a function that asks for confirmation, runs `deleteMutation` if the user agrees, and reports the outcome. */
 export function useConfirmedDelete(
   deleteMutation: UseMutationResult<void, Error, string>,
   onDeleted: () => void,
@@ -16,16 +23,17 @@ export function useConfirmedDelete(
   const { showToast } = useToast();
   const { showError } = useErrorToast();
 
-  return async (recordId, question) => {
+  return async (recordId, { title, message, doneMessage = common.deleted }) => {
     const isConfirmed = await requestConfirmation({
-      ...question,
+      title,
+      message,
       confirmLabel: common.delete,
       isDestructive: true,
     });
     if (!isConfirmed) return;
     deleteMutation.mutate(recordId, {
       onSuccess: () => {
-        showToast({ message: common.deleted });
+        showToast({ message: doneMessage });
         onDeleted();
       },
       onError: showError,

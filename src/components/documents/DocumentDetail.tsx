@@ -9,10 +9,8 @@ import {
   useDocumentSharing,
   type DocumentWithResults,
 } from '../../hooks/documents/useDocuments';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useErrorToast } from '../../hooks/useErrorToast';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useToast } from '../../hooks/useToast';
 import { formatDocumentTitle } from '../../i18n/formatDocument';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SPACING } from '../../theme/metrics';
@@ -56,34 +54,23 @@ function LoadedDocument({
 }): ReactElement {
   const { document, attachment, results } = stored;
   const localization = useLocalization();
-  const { documents, common } = localization.text;
+  const { documents } = localization.text;
   const title = formatDocumentTitle(localization, document);
   const navigation = useAppNavigation();
   const sharing = useDocumentSharing(stored, title);
   const deleteMutation = useDeleteDocument();
-  const requestConfirmation = useConfirm();
-  const { showToast } = useToast();
-  const { showError } = useErrorToast();
+  const confirmDelete = useConfirmedDelete(deleteMutation, onDeleted);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const resultSummary =
     results.length > 0 ? documents.results.count(results.length) : documents.results.prompt;
 
-  async function confirmAndDelete(): Promise<void> {
+  function confirmAndDelete(): Promise<void> {
     const { deletion } = documents;
-    const isConfirmed = await requestConfirmation({
+    return confirmDelete(document.id, {
       title: deletion.title,
       message:
         results.length > 0 ? `${deletion.message} ${deletion.resultsKept(results.length)}` : deletion.message,
-      confirmLabel: common.delete,
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    deleteMutation.mutate(document.id, {
-      onSuccess: () => {
-        showToast({ message: deletion.done });
-        onDeleted();
-      },
-      onError: showError,
+      doneMessage: deletion.done,
     });
   }
 

@@ -7,8 +7,8 @@ import {
 import { findMatchingLabels } from '../../domain/observations/labelSuggestions';
 import { includesLabel } from '../../domain/text/labels';
 import { useDeleteFrequentSymptom, useSaveFrequentSymptom } from '../../hooks/journal/useFrequentSymptoms';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToast } from '../../hooks/useToast';
@@ -36,10 +36,9 @@ export function FrequentSymptomSheet({
   const { frequent, vocabulary } = journal;
   const { showToast } = useToast();
   const { showError } = useErrorToast();
-  const requestConfirmation = useConfirm();
   const confirmDiscard = useConfirmDiscard();
   const save = useSaveFrequentSymptom();
-  const deletion = useDeleteFrequentSymptom();
+  const confirmDelete = useConfirmedDelete(useDeleteFrequentSymptom(), onClose);
   const initialLabel = symptom?.label ?? '';
   const [label, setLabel] = useState(initialLabel);
   const [error, setError] = useState<string>();
@@ -57,8 +56,8 @@ export function FrequentSymptomSheet({
     setError(undefined);
   }
 
-  function closeWithToast(message: string): void {
-    showToast({ message });
+  function handleSaved(): void {
+    showToast({ message: common.saved });
     onClose();
   }
 
@@ -68,21 +67,11 @@ export function FrequentSymptomSheet({
       allSymptoms.filter(({ id }) => id !== symptom?.id),
     );
     if (problem) return setError(frequent.problems[problem]);
-    save.mutate(
-      { id: symptom?.id, label },
-      { onSuccess: () => closeWithToast(common.saved), onError: showError },
-    );
+    save.mutate({ id: symptom?.id, label }, { onSuccess: handleSaved, onError: showError });
   }
 
-  async function handleDelete({ id }: FrequentSymptom): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: frequent.deleteTitle(initialLabel),
-      message: frequent.deleteMessage,
-      confirmLabel: common.delete,
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      deletion.mutate(id, { onSuccess: () => closeWithToast(common.deleted), onError: showError });
+  function handleDelete({ id }: FrequentSymptom): Promise<void> {
+    return confirmDelete(id, { title: frequent.deleteTitle(initialLabel), message: frequent.deleteMessage });
   }
 
   async function handleClose(): Promise<void> {
