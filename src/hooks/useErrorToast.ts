@@ -1,19 +1,21 @@
 import { useCallback } from 'react';
-import { StorageFullError } from '../platform/errors';
+import { formatWriteError } from '../i18n/formatWriteError';
 import { useLocalization } from './useLocalization';
 import { useToast } from './useToast';
 
-/** `showError` reports a failed write in the user's words. It suits a mutation's `onError`. */
-export function useErrorToast(): { showError: (error: unknown) => void } {
+interface ErrorToast {
+  /** Reports a failed write in the user's words. It suits a mutation's `onError`. */
+  showError: (error: unknown) => void;
+}
+
+/** `otherMessage` replaces the general text, for any failure but a full device. */
+export function useErrorToast(otherMessage?: string): ErrorToast {
   const { showToast } = useToast();
-  const { errors } = useLocalization().text.common;
+  const { text } = useLocalization();
+
   const showError = useCallback(
-    (error: unknown) =>
-      showToast({
-        tone: 'error',
-        message: error instanceof StorageFullError ? errors.storageFull : errors.saveFailed,
-      }),
-    [errors, showToast],
+    (error: unknown) => showToast({ tone: 'error', message: formatWriteError(text, error, otherMessage) }),
+    [text, otherMessage, showToast],
   );
   return { showError };
 }

@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { StorageFullError } from '../../platform/errors';
 import type { ShareRequest } from '../../platform/ShareSheet';
 import type { Services } from '../../services/Services';
+import { useErrorToast } from '../useErrorToast';
 import { useLocalization } from '../useLocalization';
 import { useServices } from '../useServices';
-import { useToast } from '../useToast';
 
 export interface FileSharing {
   shareFile: () => void;
@@ -17,15 +16,9 @@ export interface FileSharing {
 /** Hands the file that `prepareFile` resolves to over to the system, and reports each failure. */
 export function useFileSharing(prepareFile: (services: Services) => Promise<ShareRequest>): FileSharing {
   const services = useServices();
-  const { showToast } = useToast();
-  const { documents, common } = useLocalization().text;
-
-  function showFailure(message: string, error?: Error): void {
-    showToast({
-      tone: 'error',
-      message: error instanceof StorageFullError ? common.errors.storageFull : message,
-    });
-  }
+  const { documents } = useLocalization().text;
+  const { showError: showShareError } = useErrorToast(documents.sharing.failed);
+  const { showError: showViewerError } = useErrorToast(documents.viewer.noSystemViewer);
 
   const shareMutation = useMutation({
     mutationFn: async () => {
@@ -33,12 +26,12 @@ export function useFileSharing(prepareFile: (services: Services) => Promise<Shar
       const outcome = await services.shareSheet.shareFile(request);
       return outcome === 'unavailable' ? services.fileStore.getUri(request.path) : null;
     },
-    onError: (error) => showFailure(documents.sharing.failed, error),
+    onError: showShareError,
   });
   const previewMutation = useMutation({
     mutationFn: async () => services.shareSheet.previewFile(await prepareFile(services)),
-    onSuccess: (outcome) => outcome === 'unavailable' && showFailure(documents.viewer.noSystemViewer),
-    onError: (error) => showFailure(documents.viewer.noSystemViewer, error),
+    onSuccess: (outcome) => outcome === 'unavailable' && showViewerError(outcome),
+    onError: showViewerError,
   });
 
   return {

@@ -2,11 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import type { EmergencyCard } from '../../domain/emergency/emergencyCard';
 import type { Localization } from '../../i18n/createLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { StorageFullError } from '../../platform/errors';
 import { createEmergencyCardPdf } from '../../services/emergency/renderEmergencyCard';
+import { useErrorToast } from '../useErrorToast';
 import { useLocalization } from '../useLocalization';
 import { useServices } from '../useServices';
-import { useToast } from '../useToast';
 
 type Destination = 'printer' | 'preview';
 
@@ -19,8 +18,8 @@ interface EmergencyCardPdf {
 export function useEmergencyCardPdf(cardLocalization: Localization): EmergencyCardPdf {
   const services = useServices();
   const navigation = useAppNavigation();
-  const { common, emergency } = useLocalization().text;
-  const { showToast } = useToast();
+  const { emergency } = useLocalization().text;
+  const { showError } = useErrorToast(emergency.printFailed);
 
   const { mutate, isPending, variables } = useMutation({
     mutationFn: async ({ card, destination }: { card: EmergencyCard; destination: Destination }) => {
@@ -29,11 +28,7 @@ export function useEmergencyCardPdf(cardLocalization: Localization): EmergencyCa
       if (destination === 'printer') await services.pdfPrinter.printPdf(path);
       else navigation.navigate('PdfPreview', { path, title: emergency.title });
     },
-    onError: (error) =>
-      showToast({
-        tone: 'error',
-        message: error instanceof StorageFullError ? common.errors.storageFull : emergency.printFailed,
-      }),
+    onError: showError,
   });
 
   return {

@@ -5,8 +5,8 @@ import {
   type ObservationDraft,
   type ObservationFormValues,
 } from '../../domain/observations/observationForm';
+import { formatWriteError } from '../../i18n/formatWriteError';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { StorageFullError } from '../../platform/errors';
 import { saveObservation } from '../../services/observations/observationService';
 import { useDevice } from '../useDevice';
 import { useDiscardGuard } from '../useDiscardGuard';
@@ -34,7 +34,8 @@ export function useObservationEditor(
 ): ObservationEditorControls {
   const { observationId } = initialDraft;
   const { clock } = useDevice();
-  const { common, journal } = useLocalization().text;
+  const { text } = useLocalization();
+  const { journal } = text;
   const navigation = useAppNavigation();
   const { showToast } = useToast();
   const { showError } = useErrorToast();
@@ -73,9 +74,7 @@ export function useObservationEditor(
       await endDraft(() => save.mutateAsync({ observationId, values }));
     } catch (error) {
       hasSaveStartedRef.current = false;
-      return setSaveError(
-        error instanceof StorageFullError ? common.errors.storageFull : common.errors.saveFailed,
-      );
+      return setSaveError(formatWriteError(text, error));
     }
     showToast({ message: journal.editor.saved });
     returnToList();
