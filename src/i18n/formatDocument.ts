@@ -1,6 +1,7 @@
 import type { Attachment } from '../domain/attachments/attachment';
 import type { MedicalDocument } from '../domain/documents/document';
 import { isPdf } from '../domain/documents/fileType';
+import { joinDetails } from '../domain/text/joinDetails';
 import type { Localization } from './createLocalization';
 
 const KILOBYTE = 1024;
@@ -18,5 +19,5 @@ export function formatDocumentFile({ text, formatNumber }: Localization, attachm
     kilobyteCount < 1000
       ? kilobytes(formatNumber(kilobyteCount))
       : megabytes(formatNumber(Math.round((10 * kilobyteCount) / KILOBYTE) / 10));
-  return `${isPdf(attachment) ? fileTypes.pdf : fileTypes.image} · ${size}`;
+  return joinDetails(isPdf(attachment) ? fileTypes.pdf : fileTypes.image, size);
 }

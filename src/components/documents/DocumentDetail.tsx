@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isPdf } from '../../domain/documents/fileType';
+import { joinDetails } from '../../domain/text/joinDetails';
 import {
   useDeleteDocument,
   useDocument,
@@ -102,7 +103,7 @@ function LoadedDocument({
         <RowGroup>
           <ListRow
             title={title}
-            subtitle={`${localization.formatDate(document.docDate)} · ${resultSummary}`}
+            subtitle={joinDetails(localization.formatDate(document.docDate), resultSummary)}
             numberOfLines={1}
             onPress={() => setIsSheetOpen(true)}
           />

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StoredDocument } from '../../domain/documents/document';
 import { EMPTY_FILTER, matchesFilter } from '../../domain/documents/documentFilter';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatDocumentTitle } from '../../i18n/formatDocument';
@@ -55,7 +56,10 @@ export function DocumentList({
         <RowGroupItem isFirst={isFirst} isLast={year !== getYear(matches[index + 1])}>
           <ListRow
             title={formatDocumentTitle(localization, document)}
-            subtitle={`${documents.categories[document.category]} · ${localization.formatDate(document.docDate)}`}
+            subtitle={joinDetails(
+              documents.categories[document.category],
+              localization.formatDate(document.docDate),
+            )}
             numberOfLines={2}
             leading={<DocumentIcon {...stored} />}
             isSelected={document.id === selectedId}

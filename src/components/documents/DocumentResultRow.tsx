@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatResultWithUnit } from '../../domain/results/formatResultValue';
 import type { Result } from '../../domain/results/result';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { useLocalization } from '../../hooks/useLocalization';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 
@@ -13,7 +14,10 @@ export function DocumentResultRow({ result, ...rowProps }: DocumentResultRowProp
   return (
     <ListRow
       title={result.testName}
-      subtitle={`${formatResultWithUnit(localization, result)} · ${localization.formatDate(result.takenOn)}`}
+      subtitle={joinDetails(
+        formatResultWithUnit(localization, result),
+        localization.formatDate(result.takenOn),
+      )}
       numberOfLines={2}
       {...rowProps}
     />

@@ -2,6 +2,7 @@ import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement } from 'react';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { useLinkResult, type DocumentWithResults } from '../../hooks/documents/useDocuments';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -61,7 +62,10 @@ export function DocumentSheet({ stored, isOpen, onClose }: DocumentSheetProps): 
         <RowGroup>
           <ListRow
             title={formatDocumentTitle(localization, document)}
-            subtitle={`${localization.formatDate(document.docDate)} · ${formatDocumentFile(localization, attachment)}`}
+            subtitle={joinDetails(
+              localization.formatDate(document.docDate),
+              formatDocumentFile(localization, attachment),
+            )}
             leading={<DocumentIcon document={document} attachment={attachment} />}
           />
         </RowGroup>

@@ -2,11 +2,10 @@ import ShieldPlus from 'lucide-react-native/icons/shield-plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EmergencyCard } from '../../domain/emergency/emergencyCard';
-import { LANGUAGES } from '../../domain/settings/settings';
 import type { CardLanguage } from '../../hooks/emergency/useEmergencyCard';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatEmergencyCard } from '../../i18n/formatEmergencyCard';
-import { LANGUAGE_NAMES } from '../../i18n/languageNames';
+import { LANGUAGE_OPTIONS } from '../../i18n/languageNames';
 import { SPACING } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
 import { useStyles } from '../../theme/useTheme';
@@ -15,8 +14,6 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { EmergencyCardSection } from './EmergencyCardSection';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 /** The card itself. It can dial, and leads to no other screen. */
 export function EmergencyCardContent({

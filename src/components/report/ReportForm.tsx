@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { ALL_PARTS, countSectionRecords, hasReportContent } from '../../domain/report/reportContent';
 import { DEFAULT_RANGE_PRESET, findRangeError, getPresetRange } from '../../domain/report/reportRange';
-import { LANGUAGES } from '../../domain/settings/settings';
 import { useReportBuilder } from '../../hooks/report/useReportBuilder';
 import { useReportRecords } from '../../hooks/report/useReportQueries';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLocalization } from '../../hooks/useLocalization';
-import { LANGUAGE_NAMES } from '../../i18n/languageNames';
+import { LANGUAGE_OPTIONS } from '../../i18n/languageNames';
 import type { ReportRequest } from '../../services/report/buildReport';
 import type { ReportVisit } from '../../services/report/loadReportVisit';
 import { ErrorState } from '../ui/ErrorState';
@@ -19,8 +18,6 @@ import { ReportFooter } from './ReportFooter';
 import { ReportPartSwitches } from './ReportPartSwitches';
 import { ReportPeriodFields } from './ReportPeriodFields';
 import { ReportVisitNotice } from './ReportVisitNotice';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((language) => ({ value: language, label: LANGUAGE_NAMES[language] }));
 
 export function ReportForm({ visit }: { visit: ReportVisit | null }): ReactElement {
   const { text, language: appLanguage } = useLocalization();

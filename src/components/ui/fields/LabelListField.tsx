@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { cleanLabel, isSameLabel } from '../../../domain/text/labels';
+import { cleanLabel, includesLabel } from '../../../domain/text/labels';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { Chip } from '../Chip';
 import { ChipGroup } from '../ChipGroup';
@@ -15,10 +15,6 @@ export interface LabelListFieldProps
   onChange: (labels: string[]) => void;
   suggestions?: readonly string[];
   maxSuggestionCount?: number;
-}
-
-function includesLabel(labels: readonly string[], label: string): boolean {
-  return labels.some((existingLabel) => isSameLabel(existingLabel, label));
 }
 
 function appendLabel(labels: readonly string[], label: string): string[] {
