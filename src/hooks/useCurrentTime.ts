@@ -1,9 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { toLocalDate, type LocalDate } from '../domain/time/localDate';
 import { useDevice } from './useDevice';
 
 const POLL_INTERVAL_MS = 5_000;
-const MINUTE_MS = 60_000;
 
 function useClockValue<Value>(selectValue: (currentTime: Date) => Value): Value {
   const { clock, appLifecycle } = useDevice();
@@ -23,8 +23,10 @@ function useClockValue<Value>(selectValue: (currentTime: Date) => Value): Value 
 
 /** Returns the start of the current minute, and re-renders when it changes. */
 export function useCurrentTime(): Date {
-  const minuteIndex = useClockValue((currentTime) => Math.floor(currentTime.getTime() / MINUTE_MS));
-  return useMemo(() => new Date(minuteIndex * MINUTE_MS), [minuteIndex]);
+  const minuteIndex = useClockValue((currentTime) =>
+    Math.floor(currentTime.getTime() / millisecondsInMinute),
+  );
+  return useMemo(() => new Date(minuteIndex * millisecondsInMinute), [minuteIndex]);
 }
 
 /** Returns the device's local day, and re-renders at midnight and after a zone change. */

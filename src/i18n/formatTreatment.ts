@@ -1,12 +1,10 @@
 import { joinDetails } from '../domain/text/joinDetails';
-import { countDaysBetween, shiftDate, type LocalDate } from '../domain/time/localDate';
+import { countDaysBetween, getWeekdayDate, shiftDate, type LocalDate } from '../domain/time/localDate';
 import { findLastDoseDate } from '../domain/treatments/doseDates';
 import { getExpiryStatus } from '../domain/treatments/expiry';
 import { listWeekdays, WEEKDAYS, type Schedule, type Weekday } from '../domain/treatments/schedule';
 import { listDoseTimes, type DoseUnit, type Treatment } from '../domain/treatments/treatment';
 import type { Localization } from './createLocalization';
-
-const REFERENCE_SUNDAY = '2023-01-01';
 
 function isUnitSymbol(unit: DoseUnit): unit is 'mg' | 'µg' | 'mL' | 'IU' {
   return unit === 'mg' || unit === 'µg' || unit === 'mL' || unit === 'IU';
@@ -44,7 +42,7 @@ export function formatWeekday(
   weekday: Weekday,
   style: 'weekday' | 'shortWeekday',
 ): string {
-  return formatDate(shiftDate(REFERENCE_SUNDAY, WEEKDAYS.indexOf(weekday)), style);
+  return formatDate(getWeekdayDate(WEEKDAYS.indexOf(weekday)), style);
 }
 
 /** Returns "Daily", "Every Mon, Thu", "Every 4 weeks" or "As needed". */

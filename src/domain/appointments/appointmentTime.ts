@@ -1,11 +1,10 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { toLocalDate, toLocalTime, type LocalDate, type LocalTime } from '../time/localDate';
 import { toEpochMs } from '../time/timestamp';
 import type { Appointment, AppointmentStatus } from './appointment';
 
 /** `started` is an appointment whose time has passed and that is not yet marked done or cancelled. */
 export type AppointmentPhase = AppointmentStatus | 'started';
-
-const MINUTE_MS = 60_000;
 
 /** Returns the day and time of `startsAt` in the device's current zone. */
 export function getLocalStart({ startsAt }: Pick<Appointment, 'startsAt'>): {
@@ -29,7 +28,9 @@ export function hasPendingReminder(appointment: Appointment, currentTime: Date):
 type ReminderFields = Pick<Appointment, 'startsAt' | 'reminderMinutes'>;
 
 export function getReminderTime({ startsAt, reminderMinutes }: ReminderFields): Date | null {
-  return reminderMinutes === null ? null : new Date(toEpochMs(startsAt) - reminderMinutes * MINUTE_MS);
+  return reminderMinutes === null
+    ? null
+    : new Date(toEpochMs(startsAt) - reminderMinutes * millisecondsInMinute);
 }
 
 /** False for an appointment without a reminder. */

@@ -1,6 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import {
+  getWeekdayDate,
   listDates,
   shiftDate,
   toInstant,
@@ -8,8 +9,6 @@ import {
   type DateRange,
   type LocalDate,
 } from '../time/localDate';
-
-const REFERENCE_SUNDAY = '2023-01-01';
 
 /** A month is identified by its first day. */
 export function getMonthStart(date: LocalDate): LocalDate {
@@ -30,6 +29,6 @@ export function listMonthsOfYear(year: number): LocalDate[] {
 
 /** Returns seven consecutive dates that start on `firstWeekday` (0 is Sunday), for the column names. */
 export function listWeekdayDates(firstWeekday: number): LocalDate[] {
-  const startDate = shiftDate(REFERENCE_SUNDAY, firstWeekday);
+  const startDate = getWeekdayDate(firstWeekday);
   return listDates({ startDate, endDate: shiftDate(startDate, 6) });
 }

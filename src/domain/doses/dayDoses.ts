@@ -1,5 +1,11 @@
 import { compareLabels, compareSortKeys } from '../text/compareText';
-import { toInstant, type LocalDate, type LocalDateTime, type LocalTime } from '../time/localDate';
+import {
+  splitLocalDateTime,
+  toInstant,
+  type LocalDate,
+  type LocalDateTime,
+  type LocalTime,
+} from '../time/localDate';
 import { findNextDoseDate } from '../treatments/doseDates';
 import { groupTreatmentChains } from '../treatments/succession';
 import { listDoseTimes, type Treatment } from '../treatments/treatment';
@@ -99,7 +105,7 @@ export function findScheduledDose(
   treatmentId: string,
   scheduledFor: LocalDateTime,
 ): ScheduledDose | undefined {
-  const date = scheduledFor.slice(0, 10);
+  const { date } = splitLocalDateTime(scheduledFor);
   const chain = listChains(sources, date).find((members) => members.some(({ id }) => id === treatmentId));
   const doses = listChainDoses(chain ?? [], sources, date);
   return (

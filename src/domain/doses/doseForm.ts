@@ -1,7 +1,7 @@
 import { object, string, type ObjectSchema, type StringSchema } from 'yup';
 import { parseDose } from '../numbers/parseDose';
 import type { NumberError } from '../numbers/parseNumber';
-import { toInstant, type LocalDateTime } from '../time/localDate';
+import { splitLocalDateTime, toInstant, type LocalDateTime } from '../time/localDate';
 import { toTimestamp, type Timestamp } from '../time/timestamp';
 import { doseUnitSchema, type DoseUnit, type Treatment } from '../treatments/treatment';
 import type { DoseRecord } from './doseRecord';
@@ -82,7 +82,8 @@ export function createDoseChangeSchema(
 /** An unchanged time keeps the offset at which it was recorded. */
 function toTakenAt(takenAt: LocalDateTime | null, record: DoseRecord): Timestamp | null {
   if (takenAt === null || record.takenAt?.startsWith(takenAt)) return record.takenAt;
-  return toTimestamp(toInstant(takenAt.slice(0, 10), takenAt.slice(11)));
+  const { date, time } = splitLocalDateTime(takenAt);
+  return toTimestamp(toInstant(date, time));
 }
 
 export function createDoseRecordFormSchema(

@@ -1,6 +1,7 @@
 import { object, string, type ObjectSchema } from 'yup';
 import { idSchema, localDateTimeSchema, timestampSchema } from '../records/fieldSchemas';
 import type { LocalDate, LocalDateTime } from '../time/localDate';
+import { splitLocalDateTime } from '../time/localDate';
 import type { Timestamp } from '../time/timestamp';
 import { doseAmountSchema, doseUnitSchema, type DoseUnit, type Treatment } from '../treatments/treatment';
 
@@ -45,7 +46,7 @@ export function getDoseDateTime({ id, scheduledFor, takenAt }: DoseRecord): Loca
 
 /** A scheduled dose counts for its scheduled day, even when it is taken after midnight. */
 export function getDoseDate(record: DoseRecord): LocalDate {
-  return getDoseDateTime(record).slice(0, 10);
+  return splitLocalDateTime(getDoseDateTime(record)).date;
 }
 
 export function createUnscheduledDose(

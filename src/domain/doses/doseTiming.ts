@@ -1,14 +1,14 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { shiftDate, toLocalDate, type LocalDate } from '../time/localDate';
 import { getRecordedDate, toTimestamp, type Timestamp } from '../time/timestamp';
 import { findNextDoseDate } from '../treatments/doseDates';
 import type { Treatment } from '../treatments/treatment';
 import { getDueTime, listScheduledDoses, type DoseSources, type ScheduledDose } from './dayDoses';
 
-const HOUR_MS = 3_600_000;
 /** How long a dose from the evening before is still offered after its time. */
-const LAST_NIGHT_WINDOW_MS = 8 * HOUR_MS;
+const LAST_NIGHT_WINDOW_MS = 8 * millisecondsInHour;
 /** How long an open dose stays the next one after its time. */
-const NEXT_DOSE_WINDOW_MS = 2 * HOUR_MS;
+const NEXT_DOSE_WINDOW_MS = 2 * millisecondsInHour;
 
 type DoseTime = Pick<ScheduledDose, 'date' | 'time'>;
 

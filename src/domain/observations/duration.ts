@@ -1,6 +1,5 @@
+import { minutesInHour } from 'date-fns/constants';
 import { parseNumber } from '../numbers/parseNumber';
-
-export const MINUTES_PER_HOUR = 60;
 
 /** The two inputs of a duration, as typed. */
 export interface DurationText {
@@ -10,8 +9,8 @@ export interface DurationText {
 
 export function splitDuration(durationMinutes: number): { hours: number; minutes: number } {
   return {
-    hours: Math.floor(durationMinutes / MINUTES_PER_HOUR),
-    minutes: durationMinutes % MINUTES_PER_HOUR,
+    hours: Math.floor(durationMinutes / minutesInHour),
+    minutes: durationMinutes % minutesInHour,
   };
 }
 
@@ -37,6 +36,6 @@ function parseInput(text: string): number {
 export function parseDuration({ hours, minutes }: DurationText): number | null | 'invalid' {
   if (hours.trim() === '' && minutes.trim() === '') return null;
   // toFixed removes the binary error of a product such as 4.1 × 60.
-  const durationMinutes = Number((parseInput(hours) * MINUTES_PER_HOUR + parseInput(minutes)).toFixed(6));
+  const durationMinutes = Number((parseInput(hours) * minutesInHour + parseInput(minutes)).toFixed(6));
   return Number.isInteger(durationMinutes) ? durationMinutes : 'invalid';
 }

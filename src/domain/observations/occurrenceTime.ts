@@ -1,4 +1,10 @@
-import { toInstant, toLocalTime, type LocalDate, type LocalDateTime } from '../time/localDate';
+import {
+  splitLocalDateTime,
+  toInstant,
+  toLocalTime,
+  type LocalDate,
+  type LocalDateTime,
+} from '../time/localDate';
 import { getRecordedDate, toEpochMs, toTimestamp, type Timestamp } from '../time/timestamp';
 
 const MAX_FUTURE_MS = 5 * 60_000;
@@ -28,10 +34,10 @@ function getOffset(timestamp: Timestamp): string {
  */
 export function changeOccurredAt(occurredAt: Timestamp, dateTime: LocalDateTime): Timestamp {
   if (dateTime === getRecordedDateTime(occurredAt)) return occurredAt;
-  const date = dateTime.slice(0, 10);
+  const { date, time } = splitLocalDateTime(dateTime);
   const isFromAnotherZone = getOffset(occurredAt) !== getOffset(toTimestamp(new Date(toEpochMs(occurredAt))));
   if (isFromAnotherZone && date === getRecordedDate(occurredAt)) {
     return `${dateTime}:00${getOffset(occurredAt)}`;
   }
-  return toTimestamp(toInstant(date, dateTime.slice(11)));
+  return toTimestamp(toInstant(date, time));
 }

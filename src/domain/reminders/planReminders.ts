@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Appointment } from '../appointments/appointment';
 import type { DoseSources } from '../doses/dayDoses';
 import { toLocalDate } from '../time/localDate';
@@ -12,12 +13,11 @@ import {
 import { listAppointmentReminders, listExpiryReminders } from './eventReminders';
 import type { DatedReminder, Reminder } from './reminder';
 
-const DAY_MS = 86_400_000;
 /** An open-ended treatment has endless dated reminders; this many are scheduled at a time. */
 const MAX_OPEN_ENDED_COUNT = 60;
 /** Later reminders of an open-ended treatment use spare capacity, and never make medicines share one. */
-const OPEN_ENDED_PRIORITY_MS = 30 * DAY_MS;
-const REFRESH_LEAD_MS = DAY_MS;
+const OPEN_ENDED_PRIORITY_MS = 30 * millisecondsInDay;
+const REFRESH_LEAD_MS = millisecondsInDay;
 
 export interface PlanInput extends DoseSources {
   appointments: readonly Appointment[];

@@ -17,6 +17,8 @@ export interface DateRange {
 /** The `endDate` of a range that has no end. */
 export const MAX_LOCAL_DATE: LocalDate = '9999-12-31';
 
+const REFERENCE_SUNDAY: LocalDate = '2023-01-01';
+
 export function padNumber(value: number, digitCount = 2): string {
   return String(value).padStart(digitCount, '0');
 }
@@ -57,6 +59,15 @@ export function isLocalTime(text: string): boolean {
 
 export function isLocalDateTime(text: string): boolean {
   return isLocalDate(text.slice(0, 10)) && text[10] === 'T' && isLocalTime(text.slice(11));
+}
+
+export function splitLocalDateTime(dateTime: LocalDateTime): { date: LocalDate; time: LocalTime } {
+  return { date: dateTime.slice(0, 10), time: dateTime.slice(11) };
+}
+
+/** Returns an arbitrary date with the weekday `weekdayIndex` (0 is Sunday), to format that weekday's name. */
+export function getWeekdayDate(weekdayIndex: number): LocalDate {
+  return shiftDate(REFERENCE_SUNDAY, weekdayIndex);
 }
 
 export function getDayOfMonth(date: LocalDate): number {
