@@ -1,7 +1,7 @@
 import type { KeyStore } from '../../src/platform/KeyStore';
 import type { TextStorage } from './TextStorage';
 
-export const KEY_ITEM_NAME = 'databaseKey';
+const KEY_ITEM_NAME = 'databaseKey';
 const KEY_BYTE_COUNT = 32;
 
 export function createKeyStore(storage: TextStorage): KeyStore {

@@ -6,7 +6,7 @@ interface SeverityColorTokens {
   fill: ColorToken;
 }
 
-export const SEVERITY_COLOR_TOKENS: Record<SeverityBand, SeverityColorTokens> = {
+const SEVERITY_COLOR_TOKENS: Record<SeverityBand, SeverityColorTokens> = {
   mild: { text: 'severityMild', fill: 'severityMildFill' },
   moderate: { text: 'severityModerate', fill: 'severityModerateFill' },
   severe: { text: 'severitySevere', fill: 'severitySevereFill' },

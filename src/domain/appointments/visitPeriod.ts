@@ -2,7 +2,7 @@ import { shiftDate, type DateRange, type LocalDate } from '../time/localDate';
 import type { Appointment } from './appointment';
 import { getLocalStart } from './appointmentTime';
 
-export const FALLBACK_PERIOD_DAYS = 90;
+const FALLBACK_PERIOD_DAYS = 90;
 
 /** The days that "since last visit" covers, and the rule that chose the first of them. */
 export interface VisitPeriod {

@@ -5,7 +5,7 @@ import type { Timestamp } from '../time/timestamp';
 /** 20 MB in binary units, so that a file which any file manager shows as 20 MB is accepted. */
 export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
 
-export const ATTACHMENT_OWNER_TYPES = ['observation', 'document'] as const;
+const ATTACHMENT_OWNER_TYPES = ['observation', 'document'] as const;
 export type AttachmentOwnerType = (typeof ATTACHMENT_OWNER_TYPES)[number];
 
 export interface Attachment {

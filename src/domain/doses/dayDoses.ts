@@ -12,7 +12,7 @@ import { listDoseTimes, type Treatment } from '../treatments/treatment';
 import { getDoseDate, getDoseDateTime, type DoseRecord } from './doseRecord';
 
 /** The time in `scheduledFor` of a treatment that has no reminder time. */
-export const UNTIMED_DOSE_TIME = '00:00';
+const UNTIMED_DOSE_TIME = '00:00';
 
 export interface DoseSources {
   treatments: readonly Treatment[];

@@ -1,4 +1,3 @@
-export const MIN_SEVERITY = 0;
 export const MAX_SEVERITY = 10;
 export const MIN_MODERATE_SEVERITY = 4;
 export const MIN_SEVERE_SEVERITY = 7;

@@ -8,7 +8,7 @@ export interface LatestResult {
 }
 
 /** A value taken during a reaction is never compared with a baseline value. */
-export function getComparisonKey({ testName, sampleContext }: Result): string {
+function getComparisonKey({ testName, sampleContext }: Result): string {
   return `${sampleContext} ${getLabelKey(testName)}`;
 }
 

@@ -32,7 +32,6 @@ export const common: Dictionary['common'] = {
   chooseTime: 'Uhrzeit wählen',
   clearSearch: 'Suche leeren',
   dayCount: (count) => (count === 1 ? '1 Tag' : `${count} Tage`),
-  daysAgo: (count) => (count === 1 ? 'vor 1 Tag' : `vor ${count} Tagen`),
   inDays: (count) => (count === 1 ? 'in 1 Tag' : `in ${count} Tagen`),
   countOfTotal: (count, total) => `${count} von ${total}`,
   addItem: (name) => `${name} hinzufügen`,

@@ -30,7 +30,6 @@ export const common = {
   chooseTime: 'Choose a time',
   clearSearch: 'Clear search',
   dayCount: (count: number): string => (count === 1 ? '1 day' : `${count} days`),
-  daysAgo: (count: number): string => (count === 1 ? '1 day ago' : `${count} days ago`),
   inDays: (count: number): string => (count === 1 ? 'in 1 day' : `in ${count} days`),
   countOfTotal: (count: number, total: number): string => `${count} of ${total}`,
   addItem: (name: string): string => `Add ${name}`,

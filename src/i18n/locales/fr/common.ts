@@ -32,7 +32,6 @@ export const common: Dictionary['common'] = {
   chooseTime: 'Choisir une heure',
   clearSearch: 'Effacer la recherche',
   dayCount: (count) => (count < 2 ? `${count} jour` : `${count} jours`),
-  daysAgo: (count) => (count < 2 ? `il y a ${count} jour` : `il y a ${count} jours`),
   inDays: (count) => (count < 2 ? `dans ${count} jour` : `dans ${count} jours`),
   countOfTotal: (count, total) => `${count} sur ${total}`,
   addItem: (name) => `Ajouter ${name}`,
