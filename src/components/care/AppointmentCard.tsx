@@ -13,12 +13,12 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { countDaysBetween, toLocalDate } from '../../domain/time/localDate';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
+import { formatAppointmentStart, getDoctorName } from '../../i18n/formatAppointment';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Icon } from '../ui/Icon';
 import { joinLabels } from '../ui/joinLabels';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
-import { formatAppointmentStart, getDoctorName } from './appointmentText';
 import { DateTile } from './DateTile';
 import { DoctorRow } from './DoctorRow';
 

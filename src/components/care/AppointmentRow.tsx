@@ -6,9 +6,9 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { getDayOfMonth, toLocalDate } from '../../domain/time/localDate';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
+import { formatAppointmentStart, getAppointmentTitle, getDoctorName } from '../../i18n/formatAppointment';
 import { joinLabels } from '../ui/joinLabels';
 import { ListRow } from '../ui/ListRow';
-import { formatAppointmentStart, getAppointmentTitle, getDoctorName } from './appointmentText';
 import { DateTile } from './DateTile';
 
 interface AppointmentRowProps {

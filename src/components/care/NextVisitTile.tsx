@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useFutureAppointments } from '../../hooks/care/useAppointments';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
+import { formatAppointmentStart } from '../../i18n/formatAppointment';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { FigureTile } from '../ui/FigureTile';
-import { formatAppointmentStart } from './appointmentText';
 
 /** Renders nothing without a future appointment. */
 export function NextVisitTile(): ReactElement | null {

@@ -12,9 +12,9 @@ import { ListRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
+import { TextEntrySheet } from '../ui/TextEntrySheet';
 import { AddRow } from './AddRow';
 import { CarryItemsSheet } from './CarryItemsSheet';
-import { TextEntrySheet } from './TextEntrySheet';
 
 interface PreparationChecklistProps {
   appointment: Appointment;

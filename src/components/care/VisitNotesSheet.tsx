@@ -3,7 +3,7 @@ import type { Appointment } from '../../domain/appointments/appointment';
 import { useSetAppointmentStatus } from '../../hooks/care/useAppointments';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToast } from '../../hooks/useToast';
-import { TextEntrySheet } from './TextEntrySheet';
+import { TextEntrySheet } from '../ui/TextEntrySheet';
 
 interface VisitNotesSheetProps {
   appointment: Appointment;

@@ -13,8 +13,8 @@ import { useChangeDose } from '../../hooks/medicines/useTreatments';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToast } from '../../hooks/useToast';
 import { AppText } from '../ui/AppText';
+import { FormSheet } from '../ui/FormSheet';
 import { DoseFields } from './DoseFields';
-import { FormSheet } from './FormSheet';
 
 interface ChangeDoseSheetProps {
   treatment: Treatment;

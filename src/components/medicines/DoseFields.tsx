@@ -5,8 +5,8 @@ import type { DoseValues } from '../../domain/doses/doseForm';
 import { DOSE_UNITS } from '../../domain/treatments/treatment';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatDoseUnit } from '../../i18n/formatTreatment';
+import { FieldRow } from '../ui/fields/FieldRow';
 import { FormChoiceField, FormTextField } from '../ui/fields/formFields';
-import { FieldRow } from './FieldRow';
 
 /** The decimal pad has no slash for "1/2", and only one of comma and point. */
 const DOSE_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';

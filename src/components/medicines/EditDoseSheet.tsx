@@ -7,8 +7,8 @@ import { useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
 import { Button } from '../ui/Button';
 import { FormDateTimeField } from '../ui/fields/formFields';
+import { FormSheet } from '../ui/FormSheet';
 import { DoseFields } from './DoseFields';
-import { FormSheet } from './FormSheet';
 
 interface EditDoseSheetProps {
   dose: RecordedDose;

@@ -12,8 +12,8 @@ import { useNewId } from '../../hooks/useNewId';
 import { formatTreatmentChoice } from '../../i18n/formatTreatment';
 import { ChoiceField } from '../ui/fields/ChoiceField';
 import { FormDateTimeField } from '../ui/fields/formFields';
+import { FormSheet } from '../ui/FormSheet';
 import { DoseFields } from './DoseFields';
-import { FormSheet } from './FormSheet';
 
 interface LogDoseSheetProps {
   /** The medicines to choose from. */

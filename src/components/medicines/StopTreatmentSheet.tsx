@@ -6,7 +6,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useToast } from '../../hooks/useToast';
 import { AppText } from '../ui/AppText';
 import { FormSuggestionField } from '../ui/fields/formFields';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../ui/FormSheet';
 
 interface StopTreatmentSheetProps {
   treatment: Treatment;

@@ -3,8 +3,8 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { INTERVAL_UNITS, type TreatmentFormValues } from '../../../domain/treatments/treatmentForm';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { DateField } from '../../ui/fields/DateField';
+import { FieldRow } from '../../ui/fields/FieldRow';
 import { FormChoiceField, FormTextField } from '../../ui/fields/formFields';
-import { FieldRow } from '../FieldRow';
 
 export function IntervalFields(): ReactElement {
   const labels = useLocalization().text.medicines.editor;

@@ -3,8 +3,8 @@ import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLocalization } from '../../hooks/useLocalization';
-import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
 
 interface FormSheetProps<Values extends FieldValues> {
   title: string;

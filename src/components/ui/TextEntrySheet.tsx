@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useErrorToast } from '../../hooks/useErrorToast';
-import { Button } from '../ui/Button';
-import { TextField, type TextFieldProps } from '../ui/fields/TextField';
-import { Sheet } from '../ui/Sheet';
+import { Button } from './Button';
+import { TextField, type TextFieldProps } from './fields/TextField';
+import { Sheet } from './Sheet';
 
 interface TextEntrySheetProps {
   title: string;

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { TileRow } from '../ui/TileRow';
+import { TileRow } from '../TileRow';
 
 /** Puts two short fields side by side, and stacks them under large text. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {

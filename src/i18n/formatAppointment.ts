@@ -1,10 +1,10 @@
-import type { Appointment, AppointmentWithDoctor } from '../../domain/appointments/appointment';
-import { getLocalStart } from '../../domain/appointments/appointmentTime';
-import { isSameYear, type LocalDate } from '../../domain/time/localDate';
-import type { DateStyle } from '../../i18n/createFormatter';
-import type { Localization } from '../../i18n/createLocalization';
-import { formatRelativeDate } from '../../i18n/formatRelativeDate';
-import type { Dictionary } from '../../i18n/locales/en';
+import type { Appointment, AppointmentWithDoctor } from '../domain/appointments/appointment';
+import { getLocalStart } from '../domain/appointments/appointmentTime';
+import { isSameYear, type LocalDate } from '../domain/time/localDate';
+import type { DateStyle } from './createFormatter';
+import type { Localization } from './createLocalization';
+import { formatRelativeDate } from './formatRelativeDate';
+import type { Dictionary } from './locales/en';
 
 /** Returns null for an appointment that never had a doctor. */
 export function getDoctorName(
