@@ -107,6 +107,7 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     './plugins/withAndroidCamera.ts',
     './plugins/withAndroidPrivacy.ts',
+    './plugins/withIosSourceMap.ts',
   ],
 };
 

@@ -5,6 +5,7 @@ import path from 'node:path';
 import type { AndroidConfig, ExportedConfig, ExportedConfigWithProps } from 'expo/config-plugins';
 
 import withAndroidPrivacy from '../../plugins/withAndroidPrivacy';
+import withIosSourceMap from '../../plugins/withIosSourceMap';
 import { createTemporaryDirectory } from '../temporaryDirectory';
 
 const PROJECT_ROOT = path.join(__dirname, '../..');
@@ -37,6 +38,19 @@ beforeAll(() => {
 describe('iOS', () => {
   it('builds with SQLCipher', () => {
     expect(nativeConfig.ios.podfileProperties['expo.sqlite.useSQLCipher']).toBe('true');
+  });
+
+  it('writes a source map in a release build, which keeps debug information out of the bundle', async () => {
+    const updateBuildProperty = jest.fn();
+    const config: ExportedConfig = withIosSourceMap({ name: 'Mastlight', slug: 'mastlight' });
+
+    await config.mods?.ios?.xcodeproj?.({
+      ...config,
+      modRequest: {},
+      modResults: { updateBuildProperty },
+    } as ExportedConfigWithProps);
+
+    expect(updateBuildProperty).toHaveBeenCalledWith('SOURCEMAP_FILE', expect.any(String), 'Release');
   });
 
   it('has no entitlement', () => {
