@@ -6,6 +6,9 @@ const MIGRATIONS: readonly string[] = [CREATE_TABLES];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
+/** With expo-sqlite's default of 2,000, each search of a long history would decrypt every page again. */
+const PAGE_CACHE_KIB = 16_000;
+
 export class NewerSchemaError extends Error {
   override name = 'NewerSchemaError';
 }
@@ -24,7 +27,10 @@ export async function migrateDatabase(database: Database, migrations = MIGRATION
 
   // WAL with FULL synchronisation makes each commit durable with one fsync.
   await database.runRead((sql) =>
-    sql.executeScript('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL'),
+    sql.executeScript(
+      `PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+       PRAGMA cache_size = -${PAGE_CACHE_KIB}`,
+    ),
   );
   for (const [index, script] of migrations.entries()) {
     if (index < storedVersion) continue;
