@@ -10,6 +10,8 @@ async function startPreview(): Promise<void> {
   const services = await prepareScenario(options);
   const components = createBrowserComponents(options.fontScale);
   growTextAreas();
+  // `npm run bench:screens` times the opening from here, without the seeding.
+  performance.mark('actionStart');
   registerRootComponent(() => <App services={services} components={components} />);
 }
 

@@ -36,7 +36,11 @@ export function generateSampleYear(currentTime: Date): SampleRecords {
 }
 
 /** Returns exactly `observationCount` observations, three a day, with the other records of that period. */
-export function generateLargeHistory(currentTime: Date, observationCount: number): SampleRecords {
-  const context = new SampleContext(currentTime, Math.ceil(observationCount / ENTRIES_PER_DAY) + 1);
+export function generateLargeHistory(
+  currentTime: Date,
+  observationCount: number,
+  seed?: number,
+): SampleRecords {
+  const context = new SampleContext(currentTime, Math.ceil(observationCount / ENTRIES_PER_DAY) + 1, seed);
   return generateRecords(context, generateObservations(context, 1).slice(0, observationCount));
 }
