@@ -37,8 +37,8 @@ export function returnToForeground(device: TestDevice): Promise<void> {
 }
 
 /** Runs inside `waitFor`, because the app keeps rendering while the second connection opens. */
-export function listDoseRecords(device: TestDevice): Promise<DoseRecord[]> {
-  return waitFor(
+export async function listDoseRecords(device: TestDevice): Promise<DoseRecord[]> {
+  return await waitFor(
     () =>
       withServices(device, ({ database }) => database.runRead((sql) => doseRecordTable.selectRecords(sql))),
     { timeout: 10_000 },

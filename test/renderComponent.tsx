@@ -22,7 +22,11 @@ export function renderComponent(
   element: ReactElement,
   { device = createTestDevice(), theme = 'light', language = 'en' }: RenderOptions = {},
 ): Promise<RenderResult> {
-  const deviceWithComponents = { ...device, ...createFakeComponents(Platform.OS) };
+  const deviceWithComponents = {
+    ...device,
+    ...createFakeComponents(Platform.OS),
+    isSystemDialogOpen: () => false,
+  };
   const localization = createLocalization(language, device.localeSource.getLocale());
 
   function Providers({ children }: { children: ReactNode }): ReactElement {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import type { PickedFile } from '../../src/platform/FilePicker';
 import { copyFromDevice, exportFiles, writePickedFile } from '../backup/backupFiles';
 import { chooseBackup, confirmReplacement, createBackup } from '../backup/backupSteps';
 import { buildMinimalBackup } from '../backup/buildMinimalBackup';
@@ -7,7 +8,7 @@ import { buildHistory, openSeededServices } from '../backup/seedHistory';
 import { buildTreatment } from '../builders';
 import { pressControl, renderApp, withServices } from '../renderApp';
 
-async function restoreOnNewInstall(files) {
+async function restoreOnNewInstall(files: PickedFile[]) {
   const { device } = await renderApp();
   device.filePicker.nextFiles = files;
   await pressControl('Restore from a backup');

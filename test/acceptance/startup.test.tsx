@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { observationTable } from '../../src/data/repositories/observationRepository';
 import { EncryptionUnavailableError } from '../../src/platform/errors';
 import { buildObservation } from '../builders';
-import { createTestDevice } from '../createTestDevice';
+import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { pressControl, relaunchApp, renderApp, withServices } from '../renderApp';
 import { seedRecords } from '../seedRecords';
 
@@ -24,7 +24,7 @@ async function launchWithoutKey() {
   };
 }
 
-function countObservations(device) {
+function countObservations(device: TestDevice) {
   return withServices(device, ({ database }) =>
     database.runRead((sql) => observationTable.countRecords(sql)),
   );

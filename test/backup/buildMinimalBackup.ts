@@ -3,6 +3,8 @@ const TIME = '2027-01-09T22:30:00.000Z';
 export const PHOTO_BYTES = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0xff, 0xff, 0xfb, 0x00, 0xff, 0xd9]);
 const PDF_BYTES = Buffer.from('%PDF-1.4\n%%EOF\n');
 
+export type MinimalBackup = ReturnType<typeof buildMinimalBackup>;
+
 /** A backup as another program writes it: only the format's first fields, times in `Z`, and enums in words. */
 export function buildMinimalBackup() {
   return {

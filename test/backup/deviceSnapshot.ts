@@ -9,6 +9,8 @@ import { getThumbnailPath } from '../../src/services/files/filePaths';
 import { removeLeftoverFiles } from '../../src/services/files/pendingFiles';
 import { openTestServices, type TestDevice, type TestServices } from '../createTestDevice';
 
+export type Snapshot = Awaited<ReturnType<typeof readSnapshot>>;
+
 /** Returns every record. A hash of each attachment's bytes replaces its path, which is local to the device. */
 export function readSnapshot({ database, fileStore }: TestServices) {
   return database.runRead(async (sql) => {
@@ -20,7 +22,7 @@ export function readSnapshot({ database, fileStore }: TestServices) {
         async (records) => void lists[name].push(...records.map((record) => ({ ...record }))),
       );
     }
-    const attachments = lists.attachments.map(({ fileUri, ...attachment }) => ({
+    const attachments = lists.attachments.map(({ fileUri, ...attachment }): Record<string, unknown> => ({
       ...attachment,
       sha256: createHash('sha256')
         .update(readFileSync(fileStore.resolvePath(fileUri as string)))

@@ -24,6 +24,6 @@ it('takes month names from the language, not the device', () => {
 it.each([
   ['en-GB', /^00:05$/],
   ['en-US', /^12:05\sAM$/],
-])('follows the clock of %s', (localeTag, expectedPattern) => {
+] as const)('follows the clock of %s', (localeTag, expectedPattern) => {
   expect(createFormatter('en', LOCALES[localeTag]).formatTime('00:05')).toMatch(expectedPattern);
 });

@@ -1,26 +1,28 @@
 import { FakeLocaleSource } from '../../../test/fakes/FakeLocaleSource';
-import { BackupError } from '../../domain/backup/BackupError';
+import { BackupError, type BackupProblem, type RecordReference } from '../../domain/backup/BackupError';
 import { LANGUAGES } from '../../domain/settings/settings';
 import { createLocalization } from '../createLocalization';
 import { formatByteCount, formatImportProblem, formatRecordReference } from '../formatBackupProblem';
 
 const locale = new FakeLocaleSource().getLocale();
 const localization = createLocalization('en', locale);
-const record = { kind: 'observations', recordNumber: 12, label: '2027-01-10' };
+const record: RecordReference = { kind: 'observations', recordNumber: 12, label: '2027-01-10' };
 
-const PROBLEMS = [
-  ...[
-    'notABackup',
-    'empty',
-    'truncated',
-    'damaged',
-    'newerSchema',
-    'tooLarge',
-    'limitExceeded',
-    'mixedBackups',
-    'unreadable',
-  ].map((type) => ({ type })),
-  ...['invalidRecord', 'missingAttachment', 'damagedAttachment'].map((type) => ({ type, record })),
+const PROBLEMS: BackupProblem[] = [
+  ...(
+    [
+      'notABackup',
+      'empty',
+      'truncated',
+      'damaged',
+      'newerSchema',
+      'tooLarge',
+      'limitExceeded',
+      'mixedBackups',
+      'unreadable',
+    ] as const
+  ).map((type) => ({ type })),
+  ...(['invalidRecord', 'missingAttachment', 'damagedAttachment'] as const).map((type) => ({ type, record })),
   { type: 'notEnoughSpace', missingByteCount: 1 },
   { type: 'missingParts', partNumbers: [2], partCount: 2 },
 ];

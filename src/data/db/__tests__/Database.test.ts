@@ -1,8 +1,9 @@
 import { buildDoctor } from '../../../../test/builders';
 import { openTestServices } from '../../../../test/createTestDevice';
+import type { SqlExecutor } from '../../../platform/DatabaseDriver';
 import { doctorTable } from '../../repositories/doctorRepository';
 
-async function saveThenFail(sql) {
+async function saveThenFail(sql: SqlExecutor) {
   await doctorTable.saveRecord(sql, buildDoctor());
   throw new Error('injected failure');
 }

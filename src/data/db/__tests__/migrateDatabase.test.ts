@@ -10,7 +10,7 @@ async function openEmptyDatabase() {
   return new Database(await databaseDriver.openDatabase(await keyStore.createKey()));
 }
 
-function queryRows(database, statement) {
+function queryRows(database: Database, statement: string) {
   return database.runRead((sql) => sql.queryRows(statement));
 }
 

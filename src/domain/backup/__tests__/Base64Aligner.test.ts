@@ -1,6 +1,6 @@
 import { Base64Aligner } from '../Base64Aligner';
 
-function alignPieces(pieces) {
+function alignPieces(pieces: string[]) {
   const aligner = new Base64Aligner();
   const groups = [...pieces.map((piece) => aligner.alignPiece(piece)), aligner.getLastGroup()];
   return { groups, isValid: aligner.isValid, byteCount: aligner.byteCount };

@@ -5,15 +5,15 @@ const textArbitrary = fc.string({
   unit: fc.constantFrom('a', '"', '\\', '/', '\n', '\0', 'é', '😀', '\uFEFF', '\uD83D', 'u', '{'),
 });
 
-function escapeNonAscii(json) {
+function escapeNonAscii(json: string) {
   return json.replace(
     /[^ -~]/g,
     (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
 }
 
-function parseInChunks(json, chunkByteCount, isStreamed = false) {
-  const result = { root: undefined, prefix: '' };
+function parseInChunks(json: string, chunkByteCount: number, isStreamed = false) {
+  const result: { root: unknown; prefix: string } = { root: undefined, prefix: '' };
   const parser = new JsonStreamParser({
     consumeValue(path, value) {
       if (path.length === 0) result.root = value;
@@ -47,7 +47,7 @@ it('streams a string in pieces that join to its text, wherever an escape is cut'
   await fc.assert(
     fc.property(textArbitrary, fc.integer({ min: 1, max: 20 }), (text, chunkByteCount) => {
       const { root, prefix } = parseInChunks(escapeNonAscii(JSON.stringify({ text })), chunkByteCount, true);
-      expect(prefix + root.text).toBe(text);
+      expect(prefix + (root as { text: string }).text).toBe(text);
     }),
     { seed: 2, numRuns: 500 },
   );

@@ -1,5 +1,10 @@
 import { buildResult } from '../../../../test/builders';
 import { calculateResultChart, listValueTicks } from '../resultChart';
+import type { NumericResult } from '../resultSeries';
+
+function buildNumericResult({ value = 12.5, ...overrides }: Partial<NumericResult> = {}): NumericResult {
+  return { ...buildResult(overrides), value };
+}
 
 it.each([
   [
@@ -27,20 +32,25 @@ it.each([
 });
 
 it('spaces the points by time, oldest first', () => {
-  const results = ['2027-01-05', '2027-01-01', '2027-01-02'].map((takenOn) => buildResult({ takenOn }));
+  const results = ['2027-01-05', '2027-01-01', '2027-01-02'].map((takenOn) =>
+    buildNumericResult({ takenOn }),
+  );
 
   expect(calculateResultChart(results)?.points.map(({ x }) => x)).toEqual([0, 0.25, 1]);
 });
 
 it('puts the highest tick at the top', () => {
-  const results = [buildResult({ value: 60, takenOn: '2027-01-01' }), buildResult({ value: 15 })];
+  const results = [
+    buildNumericResult({ value: 60, takenOn: '2027-01-01' }),
+    buildNumericResult({ value: 15 }),
+  ];
 
   expect(calculateResultChart(results)?.points.map(({ y }) => Math.abs(y))).toEqual([0, 0.75]);
 });
 
 it('marks only reaction samples', () => {
   const results = (['baseline', 'reaction', null] as const).map((sampleContext) =>
-    buildResult({ sampleContext }),
+    buildNumericResult({ sampleContext }),
   );
 
   expect(calculateResultChart(results)?.points.map(({ isReaction }) => isReaction)).toEqual([
@@ -51,7 +61,7 @@ it('marks only reaction samples', () => {
 });
 
 it('centres samples of the same instant above one date', () => {
-  const chart = calculateResultChart([buildResult(), buildResult()]);
+  const chart = calculateResultChart([buildNumericResult(), buildNumericResult()]);
 
   expect(chart).toMatchObject({
     points: [{ x: 0.5 }, { x: 0.5 }],

@@ -1,6 +1,7 @@
 import { buildResult } from '../../../../test/builders';
 import { LOCALES } from '../../../../test/fakes/FakeLocaleSource';
 import { createFormatter } from '../../../i18n/createFormatter';
+import type { NumberError } from '../../numbers/parseNumber';
 import type { Result } from '../result';
 import {
   createResultFormSchema,
@@ -14,7 +15,7 @@ const MESSAGES = {
   testNameRequired: 'testNameRequired',
   valueRequired: 'valueRequired',
   futureDate: 'futureDate',
-  formatNumberError: ({ type }) => type,
+  formatNumberError: ({ type }: NumberError) => type,
 };
 
 function createContext(

@@ -64,9 +64,9 @@ if (Platform.OS === 'android') {
   it('closes the card with Back, and stays locked', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await openLockedCard();
-    const [, handleBack] = addListener.mock.lastCall;
+    const [, handleBack] = addListener.mock.lastCall!;
 
-    await act(async () => handleBack());
+    await act(async () => handleBack({} as Parameters<typeof handleBack>[0]));
 
     expect(listButtonNames()).toEqual(['Emergency card', 'Unlock']);
   });

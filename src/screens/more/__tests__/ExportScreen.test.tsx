@@ -3,7 +3,7 @@ import { createBackup } from '../../../../test/backup/backupSteps';
 import { listOrphanPaths } from '../../../../test/backup/deviceSnapshot';
 import { buildHistory, seedPhotos } from '../../../../test/backup/seedHistory';
 import { buildObservation } from '../../../../test/builders';
-import { createTestDevice } from '../../../../test/createTestDevice';
+import { createTestDevice, type TestDevice } from '../../../../test/createTestDevice';
 import { openTab, pressControl, renderApp, withServices } from '../../../../test/renderApp';
 import { readSettings } from '../../../data/repositories/settingsRepository';
 
@@ -12,7 +12,7 @@ jest.mock('../../../domain/backup/backupFormat', () => ({
   MAX_PART_BYTES: 20_000,
 }));
 
-async function readLastExportedAt(device) {
+async function readLastExportedAt(device: TestDevice) {
   return (await withServices(device, ({ database }) => database.runRead(readSettings))).lastExportedAt;
 }
 
@@ -114,7 +114,7 @@ it('names a document whose file is gone', async () => {
 
 it('returns to its start when the export is cancelled', async () => {
   const device = await launchWithHistory();
-  const { promise, resolve } = Promise.withResolvers();
+  const { promise, resolve } = Promise.withResolvers<number>();
   jest.spyOn(device.fileStore, 'getFreeByteCount').mockReturnValue(promise);
   await createBackup();
 

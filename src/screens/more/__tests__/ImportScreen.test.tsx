@@ -5,9 +5,10 @@ import { buildMinimalBackup } from '../../../../test/backup/buildMinimalBackup';
 import { readSnapshot } from '../../../../test/backup/deviceSnapshot';
 import { buildHistory } from '../../../../test/backup/seedHistory';
 import { pressControl, renderApp, withServices } from '../../../../test/renderApp';
+import type { SeedRecords } from '../../../../test/seedRecords';
 import { StorageFullError } from '../../../platform/errors';
 
-async function launchAndChoose(content = buildMinimalBackup(), records?) {
+async function launchAndChoose(content = buildMinimalBackup(), records?: SeedRecords) {
   const { device } = await renderApp({ records });
   await chooseBackup(device, [writePickedFile(content)]);
   return device;

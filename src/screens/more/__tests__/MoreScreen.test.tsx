@@ -42,7 +42,7 @@ it('switches to the chosen language', async () => {
 it.each([
   ['systemicMastocytosis', 'https://www.orpha.net/en/disease/detail/2467'],
   ['mcas', 'https://pmc.ncbi.nlm.nih.gov/articles/PMC8659997/'],
-])('opens the recommendations for the diagnosis %s', async (diagnosis, expectedUrl) => {
+] as const)('opens the recommendations for the diagnosis %s', async (diagnosis, expectedUrl) => {
   const { device } = await openSettings({ records: { profile: buildProfile({ diagnosis }) } });
 
   await pressControl(/^Recommendations for doctors/, 'link');

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, type UserEventInstance } from '@testing-library/react-native';
 import { buildAttachment, buildObservation } from '../../../../test/builders';
 import { openTab, pressControl, renderApp, withServices } from '../../../../test/renderApp';
 import { observationTable } from '../../../data/repositories/observationRepository';
@@ -10,7 +10,7 @@ async function openPrivacy(records = {}) {
   return app;
 }
 
-async function eraseAllData(user) {
+async function eraseAllData(user: UserEventInstance) {
   await pressControl(/^Erase all data/);
   await user.type(await screen.findByLabelText('Type ERASE to confirm'), 'erase ');
   await pressControl('Erase everything');

@@ -3,7 +3,7 @@ import { ProgressTracker } from '../ProgressTracker';
 afterEach(() => jest.restoreAllMocks());
 
 it('reports progress and lets timers run once an interval has passed', async () => {
-  const events = [];
+  const events: (number | string)[] = [];
   const clockSpy = jest.spyOn(performance, 'now').mockReturnValue(0);
   const tracker = new ProgressTracker(4, { onProgress: (fraction) => events.push(fraction) });
   setTimeout(() => events.push('timer'), 0);

@@ -12,14 +12,16 @@ import { openTestServices } from '../../../../test/createTestDevice';
 import { seedRecords } from '../../../../test/seedRecords';
 import { BackupError } from '../../../domain/backup/BackupError';
 
-function listFields(parent) {
+type JsonObject = Record<string, unknown>;
+
+function listFields(parent: JsonObject): { parent: JsonObject; key: string }[] {
   return Object.entries(parent).flatMap(([key, value]) => [
     { parent, key },
-    ...(typeof value === 'object' && value !== null ? listFields(value) : []),
+    ...(typeof value === 'object' && value !== null ? listFields(value as JsonObject) : []),
   ]);
 }
 
-function createMutationArbitrary(text) {
+function createMutationArbitrary(text: string) {
   const bytes = Buffer.from(text);
   const splicedBytes = fc
     .tuple(

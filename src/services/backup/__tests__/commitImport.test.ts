@@ -1,25 +1,27 @@
 import { writePickedFile } from '../../../../test/backup/backupFiles';
 import { buildMinimalBackup } from '../../../../test/backup/buildMinimalBackup';
-import { listOrphanPaths, readSnapshot } from '../../../../test/backup/deviceSnapshot';
+import { listOrphanPaths, readSnapshot, type Snapshot } from '../../../../test/backup/deviceSnapshot';
 import { openSeededServices } from '../../../../test/backup/seedHistory';
+import type { TestServices } from '../../../../test/createTestDevice';
 import { createFormValues } from '../../../domain/observations/observationForm';
 import { storePickedPhoto } from '../../attachments/storePhoto';
 import { TaskCancelledError } from '../../cancellation';
 import { loadDraft, saveDraft } from '../../observations/draftService';
 import { commitImport } from '../commitImport';
+import type { TaskOptions } from '../ProgressTracker';
 import { discardImport, stageImport } from '../stageImport';
 
 const NEW_DATA = { attachments: [{ id: 'photo-1' }, { id: 'pdf-1' }] };
 
-let services;
-let oldSnapshot;
+let services: TestServices;
+let oldSnapshot: Snapshot;
 
 beforeEach(async () => {
   services = await openSeededServices();
   oldSnapshot = await readSnapshot(services);
 });
 
-function stageBackup(options?) {
+function stageBackup(options?: TaskOptions) {
   return stageImport(services, [writePickedFile(buildMinimalBackup())], options);
 }
 

@@ -3,19 +3,20 @@ import { exportFiles, importFiles, readPickedFile } from '../../../../test/backu
 import { listOrphanPaths, readSnapshot } from '../../../../test/backup/deviceSnapshot';
 import { buildHistory, openSeededServices, seedPhotos } from '../../../../test/backup/seedHistory';
 import { buildAttachment, buildDoctor, buildObservation } from '../../../../test/builders';
-import { openTestServices } from '../../../../test/createTestDevice';
+import { openTestServices, type TestServices } from '../../../../test/createTestDevice';
 import { setTimeZone } from '../../../../test/timeZone';
 import { MAX_RECORD_LENGTH } from '../../../domain/backup/backupFormat';
+import type { PickedFile } from '../../../platform/FilePicker';
 import { TaskCancelledError } from '../../cancellation';
 import { deleteObservation } from '../../observations/observationService';
 import { exportBackup } from '../exportBackup';
 
-async function exportJson(services) {
+async function exportJson(services: TestServices) {
   const [file] = await exportFiles(services);
   return JSON.parse(readPickedFile(file));
 }
 
-async function restoreSnapshot(files) {
+async function restoreSnapshot(files: PickedFile[]) {
   const services = await openTestServices();
   await importFiles(services, files);
   return readSnapshot(services);
@@ -143,7 +144,7 @@ describe('parts', () => {
 
     const files = await exportFiles(await openSeededServices({ observations }), { maxPartBytes: 10_000 });
 
-    expect(files.filter(({ sizeBytes }) => sizeBytes > 10_000)).toEqual([]);
+    expect(files.filter(({ sizeBytes }) => sizeBytes! > 10_000)).toEqual([]);
   });
 
   it('reports the real size of each part', async () => {

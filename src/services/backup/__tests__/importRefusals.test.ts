@@ -3,19 +3,25 @@ import { buildMinimalBackup } from '../../../../test/backup/buildMinimalBackup';
 import { listOrphanPaths, readSnapshot } from '../../../../test/backup/deviceSnapshot';
 import { openSeededServices } from '../../../../test/backup/seedHistory';
 import { buildDoseRecord } from '../../../../test/builders';
+import type { TestServices } from '../../../../test/createTestDevice';
 import { MAX_ATTACHMENT_BYTES } from '../../../domain/attachments/attachment';
 import { MAX_PART_BYTES, MAX_RECORD_LENGTH } from '../../../domain/backup/backupFormat';
+import type { PickedFile } from '../../../platform/FilePicker';
 
 const BACKUP_TEXT = JSON.stringify(buildMinimalBackup());
 
-let services;
+/** A backup that a test may give values of any type. */
+// eslint-disable-next-line @typescript-eslint/no-explicit-any
+type ChangeBackup = (backup: any) => unknown;
+
+let services: TestServices;
 
 beforeEach(async () => {
   services = await openSeededServices();
 });
 
 /** Resolves to the problem, after checking that the refusal changed nothing. */
-async function getRefusal(files) {
+async function getRefusal(files: PickedFile[]) {
   const expectedSnapshot = await readSnapshot(services);
   const error = await importFiles(services, files).catch((rejection) => rejection);
   expect(await readSnapshot(services)).toEqual(expectedSnapshot);
@@ -23,13 +29,13 @@ async function getRefusal(files) {
   return error?.problem;
 }
 
-function writeChangedBackup(changeBackup) {
+function writeChangedBackup(changeBackup: ChangeBackup) {
   const backup = buildMinimalBackup();
   changeBackup(backup);
   return writePickedFile(backup);
 }
 
-function writePart(partIndex, overrides = {}) {
+function writePart(partIndex: number, overrides = {}) {
   return writePickedFile({ ...buildMinimalBackup(), backupId: 'a', partIndex, partCount: 3, ...overrides });
 }
 
@@ -84,7 +90,7 @@ it.each([
   expect(await getRefusal([writePickedFile(content)])).toEqual({ type });
 });
 
-it.each([
+it.each<[string, string, number | null, ChangeBackup]>([
   ['a value out of range', 'observations', 1, ({ records }) => (records.observations[0].severity = 11)],
   ['a number as text', 'results', 1, ({ records }) => (records.results[0].value = '12.5')],
   ['an impossible date', 'treatments', 1, ({ records }) => (records.treatments[0].startDate = '2027-02-30')],
@@ -149,7 +155,7 @@ it.each([
   });
 });
 
-it.each([
+it.each<[string, string, ChangeBackup]>([
   ['missingAttachment', 'no file entry', ({ files }) => files.pop()],
   ['missingAttachment', 'no attachment record', ({ records }) => records.attachments.pop()],
   ['damagedAttachment', 'no base64', ({ files }) => delete files[1].base64],
@@ -202,7 +208,7 @@ it('refuses a file over 500 MB whose provider reported no size', async () => {
 
 it('says how much space is missing', async () => {
   const file = writePickedFile(BACKUP_TEXT);
-  jest.spyOn(services.fileStore, 'getFreeByteCount').mockResolvedValue(file.sizeBytes);
+  jest.spyOn(services.fileStore, 'getFreeByteCount').mockResolvedValue(file.sizeBytes!);
 
   expect(await getRefusal([file])).toEqual({ type: 'notEnoughSpace', missingByteCount: file.sizeBytes });
 });

@@ -1,11 +1,15 @@
 import { importFiles, writePickedFile } from '../../../../test/backup/backupFiles';
-import { buildMinimalBackup, PHOTO_BYTES } from '../../../../test/backup/buildMinimalBackup';
+import {
+  buildMinimalBackup,
+  PHOTO_BYTES,
+  type MinimalBackup,
+} from '../../../../test/backup/buildMinimalBackup';
 import { listOrphanPaths, readSnapshot } from '../../../../test/backup/deviceSnapshot';
 import { openSeededServices } from '../../../../test/backup/seedHistory';
 import { openTestServices } from '../../../../test/createTestDevice';
 import { readSettings } from '../../../data/repositories/settingsRepository';
 
-async function importSnapshot(...contents) {
+async function importSnapshot(...contents: unknown[]) {
   const services = await openTestServices();
   await importFiles(
     services,
@@ -14,12 +18,12 @@ async function importSnapshot(...contents) {
   return readSnapshot(services);
 }
 
-function reverseKeys(_, value) {
+function reverseKeys(_: string, value: unknown) {
   const isObject = typeof value === 'object' && value !== null && !Array.isArray(value);
   return isObject ? Object.fromEntries(Object.entries(value).reverse()) : value;
 }
 
-function mapBase64(backup, mapText) {
+function mapBase64(backup: MinimalBackup, mapText: (base64: string) => string) {
   return { ...backup, files: backup.files.map((file) => ({ ...file, base64: mapText(file.base64) })) };
 }
 
@@ -35,7 +39,7 @@ it('imports a backup that has none of the optional fields', async () => {
   });
 });
 
-it.each([
+it.each<[string, (backup: MinimalBackup) => unknown]>([
   ['keys in reverse order', (backup) => JSON.stringify(backup, reverseKeys)],
   ['indentation and CRLF', (backup) => `${JSON.stringify(backup, null, '\t')}\n`.replaceAll('\n', '\r\n')],
   ['a byte order mark', (backup) => `\uFEFF${JSON.stringify(backup)}`],

@@ -13,14 +13,14 @@ const MAX_KILL_DELAY_MS = 200;
 const TRIAL_NUMBERS = [1, 2, 3, 4, 5];
 
 /** Kills a process at a random time after its first acknowledged write, then relaunches on its directory. */
-async function killDuringWrites(workloadName) {
+async function killDuringWrites(workloadName: 'save' | 'import') {
   const directory = createTemporaryDirectory();
   const device = createTestDevice(directory);
   await (await openTestServices(device)).database.close();
 
   const worker = spawn(
     process.execPath,
-    ['--import', 'tsx', WORKER_PATH, workloadName, directory, device.keyStore.key],
+    ['--import', 'tsx', WORKER_PATH, workloadName, directory, device.keyStore.key!],
     {
       stdio: ['ignore', 'pipe', 'inherit'],
     },
@@ -41,7 +41,7 @@ async function killDuringWrites(workloadName) {
   };
 }
 
-async function importGeneration(generation) {
+async function importGeneration(generation: number) {
   const services = await openTestServices();
   await importFiles(services, [writePickedFile(buildGenerationBackup(generation))]);
   return readSnapshot(services);

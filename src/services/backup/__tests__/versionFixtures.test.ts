@@ -4,14 +4,14 @@ import { join } from 'node:path';
 import { importFiles } from '../../../../test/backup/backupFiles';
 import { readSnapshot } from '../../../../test/backup/deviceSnapshot';
 import { createFixtureDevice, FIXTURES_DIRECTORY } from '../../../../test/backup/versionFixtures';
-import { openTestServices } from '../../../../test/createTestDevice';
+import { openTestServices, type TestServices } from '../../../../test/createTestDevice';
 import { toPickedFile } from '../../../../test/fakes/FakeFilePicker';
 import { createTemporaryDirectory } from '../../../../test/temporaryDirectory';
 
 const VERSION_NAMES = readdirSync(FIXTURES_DIRECTORY).filter((name) => name.startsWith('version-'));
 const UNSTORED_KEYS = ['fileUri', 'notificationId', 'notificationIds', 'schemaVersion'];
 
-function readSchema({ database }) {
+function readSchema({ database }: TestServices) {
   return database.runRead((sql) => sql.queryRows('SELECT name, sql FROM sqlite_master ORDER BY name'));
 }
 

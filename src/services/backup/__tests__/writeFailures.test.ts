@@ -3,13 +3,16 @@ import { buildMinimalBackup } from '../../../../test/backup/buildMinimalBackup';
 import { listOrphanPaths, readSnapshot, relaunchServices } from '../../../../test/backup/deviceSnapshot';
 import { injectWriteFailure } from '../../../../test/backup/injectWriteFailure';
 import { buildHistory, openSeededServices, seedPhotos } from '../../../../test/backup/seedHistory';
-import { createTestDevice, openTestServices } from '../../../../test/createTestDevice';
+import { createTestDevice, openTestServices, type TestServices } from '../../../../test/createTestDevice';
 import { seedRecords } from '../../../../test/seedRecords';
 import { StorageFullError } from '../../../platform/errors';
 import { exportBackup } from '../exportBackup';
 
 /** Runs `runWorkflow` on a new device for each of its writes, fails that write, relaunches and returns the outcomes. */
-async function failEachWrite(runWorkflow, isPermanent) {
+async function failEachWrite(
+  runWorkflow: (services: TestServices) => Promise<unknown>,
+  isPermanent: boolean,
+) {
   const history = buildHistory();
   const outcomes = [];
   for (let writeIndex = 0; ; writeIndex += 1) {
@@ -22,7 +25,7 @@ async function failEachWrite(runWorkflow, isPermanent) {
     Object.assign(failure, { remainingWriteCount: writeIndex, isPermanent });
     const error = await runWorkflow(services).then(
       () => null,
-      (rejection) => rejection,
+      (rejection: Error) => rejection,
     );
     await services.database.close();
     failure.remainingWriteCount = Infinity;

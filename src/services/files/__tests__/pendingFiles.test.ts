@@ -1,12 +1,12 @@
 import { buildAttachment } from '../../../../test/builders';
-import { openTestServices } from '../../../../test/createTestDevice';
+import { openTestServices, type TestServices } from '../../../../test/createTestDevice';
 import { seedRecords } from '../../../../test/seedRecords';
 import { createTemporaryPath } from '../filePaths';
 import { removeLeftoverFiles, removePendingFiles, writePendingFile } from '../pendingFiles';
 
 const PATH = 'attachments/photo.jpg';
 
-function writeFile(services) {
+function writeFile(services: TestServices) {
   return writePendingFile(services, PATH, () => services.fileStore.writeBase64(PATH, 'AAAA'));
 }
 

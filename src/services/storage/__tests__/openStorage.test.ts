@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { buildObservation } from '../../../../test/builders';
-import { createTestDevice, openTestServices } from '../../../../test/createTestDevice';
+import { createTestDevice, openTestServices, type TestDevice } from '../../../../test/createTestDevice';
 import { seedRecords } from '../../../../test/seedRecords';
 import { observationTable } from '../../../data/repositories/observationRepository';
 import { getStorageFailure, openStorage } from '../openStorage';
@@ -15,7 +15,7 @@ async function createUsedDevice() {
   return services;
 }
 
-function readFailure(device) {
+function readFailure(device: TestDevice) {
   return openStorage(device).then(() => null, getStorageFailure);
 }
 
@@ -54,7 +54,7 @@ it('creates no new key for an existing database', async () => {
   expect(device.keyStore.key).toBeNull();
 });
 
-it.each([
+it.each<[string, string, (device: TestDevice) => unknown]>([
   [
     'keyStoreFailed',
     'a failing secure store',
@@ -71,7 +71,7 @@ it.each([
     'newerSchema',
     'a later user_version',
     async (device) => {
-      const connection = await device.databaseDriver.openDatabase(device.keyStore.key);
+      const connection = await device.databaseDriver.openDatabase(device.keyStore.key!);
       await connection.executeScript('PRAGMA user_version = 99');
       await connection.close();
     },
