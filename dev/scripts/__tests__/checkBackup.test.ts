@@ -7,7 +7,7 @@ import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
 const BACKUP_PATH = join(FIXTURES_DIRECTORY, 'version-1/backup.json');
 
 function runCheckBackup(...parameters: string[]) {
-  const scriptPath = join(__dirname, '../check-backup.ts');
+  const scriptPath = join(__dirname, '../checkBackup.ts');
   return spawnSync(process.execPath, ['--import', 'tsx', scriptPath, ...parameters], { encoding: 'utf8' });
 }
 

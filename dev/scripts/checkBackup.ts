@@ -3,9 +3,8 @@ import { format, parse } from 'node:path';
 import { parseArgs } from 'node:util';
 import { countAllRecords } from '../../src/data/repositories/backupRepository';
 import { BackupError } from '../../src/domain/backup/BackupError';
-import { commitImport } from '../../src/services/backup/commitImport';
 import { exportBackup } from '../../src/services/backup/exportBackup';
-import { stageImport } from '../../src/services/backup/stageImport';
+import { importFiles } from '../../test/backup/backupFiles';
 import { openTestServices, type TestServices } from '../../test/createTestDevice';
 import { toPickedFile } from '../../test/fakes/FakeFilePicker';
 import { deleteTemporaryDirectories } from '../../test/temporaryDirectory';
@@ -40,7 +39,7 @@ async function checkBackup(): Promise<void> {
 
   const services = await openTestServices();
   try {
-    await commitImport(services, await stageImport(services, inputPaths.map(toPickedFile)));
+    await importFiles(services, inputPaths.map(toPickedFile));
     if (values.export !== undefined) await exportToPath(services, resolveArgument(values.export));
     console.log(JSON.stringify(await services.database.runRead(countAllRecords), null, 2));
   } finally {
