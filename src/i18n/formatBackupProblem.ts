@@ -2,20 +2,11 @@ import { BackupError, type RecordReference } from '../domain/backup/BackupError'
 import { isLocalDate } from '../domain/time/localDate';
 import { StorageFullError } from '../platform/errors';
 import type { Localization } from './createLocalization';
+import { formatByteCount } from './formatByteCount';
 
 export interface ProblemText {
   title: string;
   message: string;
-}
-
-const KILOBYTE = 1000;
-const MEGABYTE = 1000 * KILOBYTE;
-
-/** Rounds up, so that a small file never reads as empty and freeing this much is always enough. */
-export function formatByteCount({ text, formatNumber }: Localization, byteCount: number): string {
-  return byteCount < MEGABYTE
-    ? text.backup.kilobytes(formatNumber(Math.ceil(byteCount / KILOBYTE)))
-    : text.backup.megabytes(formatNumber(Math.ceil((byteCount * 10) / MEGABYTE) / 10));
 }
 
 /** Returns, for example, "Observation no. 12 (10 Jan 2027)". */

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBackupDelivery } from '../../hooks/backup/useExport';
 import { useLocalization } from '../../hooks/useLocalization';
-import { formatByteCount } from '../../i18n/formatBackupProblem';
+import { formatByteCount } from '../../i18n/formatByteCount';
 import type { ExportedBackup } from '../../services/backup/exportBackup';
 import { SPACING } from '../../theme/metrics';
 import { Button } from '../ui/Button';
