@@ -30,7 +30,9 @@ CREATE TABLE observations (
   symptomKeys TEXT NOT NULL,
   triggerKeys TEXT NOT NULL
 ) STRICT;
-CREATE INDEX observationsByInstant ON observations (occurredAtMs, id);
+-- The columns after id let a search reject an observation without reading its row.
+CREATE INDEX observationsByInstant
+  ON observations (occurredAtMs, id, severity, searchText, symptomKeys, triggerKeys);
 CREATE INDEX observationsByDate ON observations (recordedDate);
 CREATE INDEX observationsWithPhotos ON observations (occurredAtMs, id) WHERE attachmentIds <> '[]';
 
