@@ -63,15 +63,9 @@ export function AppointmentCard({ appointment }: { appointment: AppointmentWithD
       {place !== '' && <ListRow leading={<Icon icon={MapPin} color="onSurfaceVariant" />} title={place} />}
       {getAppointmentPhase(appointment, currentTime) === 'upcoming' && (
         <ListRow
-          leading={
-            <Icon
-              icon={reminderMinutes === null || isReminderPast ? BellOff : Bell}
-              color="onSurfaceVariant"
-            />
-          }
+          leading={<Icon icon={reminderMinutes === null ? BellOff : Bell} color="onSurfaceVariant" />}
           title={reminderMinutes === null ? reminder.none : reminder.summaries[reminderMinutes]}
           subtitle={isReminderPast ? reminder.timePassed : null}
-          subtitleColor="primaryText"
         />
       )}
     </RowGroup>

@@ -1,19 +1,19 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFutureAppointments } from '../../hooks/care/useAppointments';
+import { useOpenAppointments } from '../../hooks/care/useAppointments';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatAppointmentStart } from '../../i18n/formatAppointment';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { FigureTile } from '../ui/FigureTile';
 
-/** Renders nothing without a future appointment. */
+/** Keeps a started appointment until it is marked done or its day ends, since its questions are needed then. */
 export function NextVisitTile(): ReactElement | null {
   const localization = useLocalization();
   const navigation = useAppNavigation();
   const today = useToday();
-  const [appointment] = useFutureAppointments();
+  const [appointment] = useOpenAppointments();
   if (!appointment) return null;
 
   return (

@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Phone from 'lucide-react-native/icons/phone';
 import Pill from 'lucide-react-native/icons/pill';
+import ShieldPlus from 'lucide-react-native/icons/shield-plus';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import Syringe from 'lucide-react-native/icons/syringe';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +28,7 @@ interface RowIcon {
 
 /** These sections have a row for each entry. The others are one paragraph. */
 const ROW_ICONS: Partial<Record<CardSectionId, RowIcon>> = {
-  rescueMedicines: { icon: Syringe, color: 'error' },
+  rescueMedicines: { icon: ShieldPlus, color: 'error' },
   emergencyContacts: { icon: UserRound },
   doctors: { icon: Stethoscope, color: 'appointment' },
   currentMedicines: { icon: Pill },

@@ -1,4 +1,4 @@
-import Syringe from 'lucide-react-native/icons/syringe';
+import ShieldPlus from 'lucide-react-native/icons/shield-plus';
 import type { ReactElement } from 'react';
 import { getDoseDate, type DoseRecord } from '../../domain/doses/doseRecord';
 import type { Summary } from '../../domain/summary/summary';
@@ -46,7 +46,7 @@ function RescueDoseRow({ dose, name }: { dose: DoseRecord; name: string }): Reac
         localization.formatDate(getDoseDate(dose)),
         takenAt && localization.formatTime(getRecordedTime(takenAt)),
       )}
-      leading={<IconTile icon={Syringe} color="severitySevere" />}
+      leading={<IconTile icon={ShieldPlus} color="severitySevere" />}
       onPress={() =>
         observationId
           ? navigation.navigate('ObservationDetail', { observationId })

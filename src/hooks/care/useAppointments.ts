@@ -45,14 +45,21 @@ export function useAppointmentLists(
   );
 }
 
-/** Returns the appointments that have not started, soonest first. The list is empty while it loads. */
-export function useFutureAppointments(): AppointmentWithDoctor[] {
+/** Returns the appointments from today on that are neither done nor cancelled, soonest first. Empty while loading. */
+export function useOpenAppointments(): AppointmentWithDoctor[] {
   const today = useToday();
-  const currentTime = useCurrentTime();
   const { data: appointments = [] } = useServiceQuery(['appointmentsFrom', today], (services) =>
     listAppointmentsFrom(services, today),
   );
-  return appointments.filter((appointment) => getAppointmentPhase(appointment, currentTime) === 'upcoming');
+  return appointments.filter(({ status }) => status === 'upcoming');
+}
+
+/** Returns the open appointments that have not started. */
+export function useFutureAppointments(): AppointmentWithDoctor[] {
+  const currentTime = useCurrentTime();
+  return useOpenAppointments().filter(
+    (appointment) => getAppointmentPhase(appointment, currentTime) === 'upcoming',
+  );
 }
 
 export function useVisitPeriod(appointment: Appointment): UseQueryResult<VisitPeriod> {

@@ -13,7 +13,7 @@ import { formatLastDose } from '../../../i18n/formatTreatment';
 import { FormChoiceField, FormDateField, FormTextField } from '../../ui/fields/formFields';
 import { Notice } from '../../ui/Notice';
 
-export function PeriodFields(): ReactElement {
+export function PeriodFields({ startDateHint }: { startDateHint?: string }): ReactElement {
   const localization = useLocalization();
   const today = useToday();
   const { control } = useFormContext<TreatmentFormValues>();
@@ -35,7 +35,7 @@ export function PeriodFields(): ReactElement {
 
   return (
     <>
-      <FormDateField control={control} name="startDate" label={labels.startDate} />
+      <FormDateField control={control} name="startDate" label={labels.startDate} hint={startDateHint} />
       <FormChoiceField
         control={control}
         name="endMode"

@@ -51,6 +51,7 @@ export function TreatmentForm({
   const { isDirty, isSubmitting, dirtyFields } = form.formState;
   const { leaveScreen } = useDiscardGuard(isDirty);
   const labels = text.medicines.editor;
+  const isBlank = initialTreatment.name === '';
 
   async function saveValues(values: TreatmentFormValues): Promise<void> {
     const treatment = toTreatment(initialTreatment.id, values, context.decimalSeparator);
@@ -71,6 +72,7 @@ export function TreatmentForm({
           control={form.control}
           name="name"
           label={labels.name}
+          autoFocus={isBlank}
           autoCorrect={false}
           returnKeyType="next"
           submitBehavior="submit"
@@ -88,7 +90,7 @@ export function TreatmentForm({
           autoCapitalize="none"
           returnKeyType="done"
         />
-        <PeriodFields />
+        <PeriodFields startDateHint={isBlank ? labels.startDateHint : undefined} />
         <OptionalFields />
       </FormProvider>
     </FormScreen>

@@ -147,6 +147,8 @@ export const medicines: Dictionary['medicines'] = {
     frequency: 'Hinweise',
     frequencyPlaceholder: 'Zum Beispiel: vor dem Essen',
     startDate: 'Beginn',
+    startDateHint:
+      'Sie nehmen es schon? Geben Sie an, seit wann, damit es im Bericht nicht als neu erscheint.',
     end: 'Dauer',
     endModes: { none: 'Dauerhaft', duration: 'Für … Tage', date: 'Enddatum' },
     dayCount: 'Anzahl der Tage',

@@ -99,7 +99,7 @@ export const report: Dictionary['report'] = {
         },
       },
     },
-    earlierChanges: (count) => `${count} davor: siehe Medikamente`,
+    moreChanges: (count) => `${count} mehr: siehe Medikamente`,
     shownOfTotal: (count, total) => `${count} von ${total}`,
     frequent: { symptoms: 'Häufigste Symptome', triggers: 'Selbst notierte Auslöser' },
     allLabels: {

@@ -139,6 +139,7 @@ export const medicines = {
     frequency: 'Instructions',
     frequencyPlaceholder: 'For example: before meals',
     startDate: 'Start date',
+    startDateHint: 'Already taking it? Choose when you began, so your report doesn’t show it as new.',
     end: 'Duration',
     endModes: { none: 'Ongoing', duration: 'For … days', date: 'Stop date' },
     dayCount: 'Number of days',

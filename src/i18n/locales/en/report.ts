@@ -93,7 +93,7 @@ export const report = {
         },
       },
     },
-    earlierChanges: (count: number): string => `${count} earlier: see Medicines`,
+    moreChanges: (count: number): string => `${count} more: see Medicines`,
     shownOfTotal: (count: number, total: number): string => `${count} of ${total} shown`,
     frequent: { symptoms: 'Most frequent symptoms', triggers: 'Triggers noted by the patient' },
     allLabels: { symptoms: 'All symptoms, by number of days', triggers: 'All triggers, by number of days' },

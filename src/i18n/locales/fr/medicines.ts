@@ -147,6 +147,8 @@ export const medicines: Dictionary['medicines'] = {
     frequency: 'Consignes',
     frequencyPlaceholder: 'Par exemple\u00a0: avant les repas',
     startDate: 'Date de début',
+    startDateHint:
+      'Vous le prenez déjà\u00a0? Indiquez depuis quand, pour que le rapport ne le présente pas comme nouveau.',
     end: 'Durée',
     endModes: { none: 'En continu', duration: 'Pendant … jours', date: 'Date d’arrêt' },
     dayCount: 'Nombre de jours',

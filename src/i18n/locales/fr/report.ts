@@ -98,7 +98,7 @@ export const report: Dictionary['report'] = {
         },
       },
     },
-    earlierChanges: (count) => `${count} avant\u00a0: voir Médicaments`,
+    moreChanges: (count) => `${count} de plus\u00a0: voir Médicaments`,
     shownOfTotal: (count, total) => `${count} sur ${total}`,
     frequent: { symptoms: 'Symptômes les plus fréquents', triggers: 'Déclencheurs notés par le patient' },
     allLabels: {

@@ -168,3 +168,18 @@ describe('detail', () => {
     expect(screen.getByText('Since your last visit with any doctor, on 4 Jan 2027')).toBeOnTheScreen();
   });
 });
+
+describe('Next visit tile', () => {
+  it('opens an appointment that started earlier today', async () => {
+    await renderApp({
+      records: {
+        observations: [buildObservation()],
+        appointments: [{ ...startedVisit, startsAt: '2027-01-10T08:00:00+01:00' }, futureVisit],
+      },
+    });
+
+    await pressControl(/^Next visit/);
+
+    expect(await screen.findByRole('checkbox', { name: 'Ask about sleep' })).toBeOnTheScreen();
+  });
+});

@@ -75,7 +75,7 @@ function renderLegend(context: ReportContext, markers: readonly ChartMarker[]): 
   );
   const earlierCount = items.length - MAX_LEGEND_CHANGE_COUNT;
   const earlierNote =
-    earlierCount > 0 && html`<div class="muted">${context.labels.earlierChanges(earlierCount)}</div>`;
+    earlierCount > 0 && html`<div class="muted">${context.labels.moreChanges(earlierCount)}</div>`;
   return html`<div class="legend">${items.slice(-MAX_LEGEND_CHANGE_COUNT)}${earlierNote}</div>`;
 }
 
