@@ -1,5 +1,4 @@
 import type { Locator, Page } from '@playwright/test';
-import { subMonths } from 'date-fns/subMonths';
 import { en } from '../src/i18n/locales/en';
 import { openPreview } from './support/openPreview';
 import { PreviewUser } from './support/PreviewUser';
@@ -87,7 +86,7 @@ test('zooms a photo on a double tap', async ({ page }) => {
 
 test('follows a swipe to the next photo', async ({ page }) => {
   const user = new PreviewUser(page);
-  await openPreview(page, { scenario: 'sample', time: '14:30' });
+  await openPreview(page, { scenario: 'sample' });
   await user.pressButton(journal.photoCount(3));
   await user.pressButton(journal.photoPosition(1, 3));
   await page.locator(`img[alt="${journal.photoPosition(1, 3)}"]`).hover();
@@ -130,12 +129,11 @@ test('keeps the caret, Save and every severity reachable at 320 wide with large 
 });
 
 test('loads older pages while it scrolls', async ({ page }) => {
-  await openPreview(page, { scenario: 'sample', time: '14:30' });
+  await openPreview(page, { scenario: 'sample' });
   await page.getByRole('heading', { name: common.today }).hover();
-  const oldMonth = subMonths(new Date(), 5).toLocaleDateString('en-GB', { month: 'short', year: 'numeric' });
 
   await expect(async () => {
     await page.mouse.wheel(0, 900);
-    await expect(page.getByRole('button', { name: oldMonth }).first()).toBeAttached({ timeout: 200 });
+    await expect(page.getByRole('button', { name: 'Aug 2026' }).first()).toBeAttached({ timeout: 200 });
   }).toPass({ intervals: [0] });
 });

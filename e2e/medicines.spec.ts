@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { openPreview } from './support/openPreview';
+import { openPreviewWithClock } from './support/openPreview';
 import { PreviewUser } from './support/PreviewUser';
 import { expect, test } from './support/test';
 
@@ -7,8 +7,7 @@ import { expect, test } from './support/test';
 async function addReminderTwoMinutesAhead(page: Page): Promise<Locator> {
   const user = new PreviewUser(page);
   const startTime = new Date('2027-01-10T14:05:00+01:00');
-  await page.clock.install({ time: startTime });
-  await openPreview(page, { scenario: 'empty' });
+  await openPreviewWithClock(page, startTime, { scenario: 'empty' });
   await user.openTab('Health');
   await user.pressButton('Add medicine');
   await user.fillField('Name', 'Cetirizine');

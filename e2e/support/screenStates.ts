@@ -26,10 +26,6 @@ export interface AreaScreenState extends ScreenState {
 }
 
 const SCREENS_DIRECTORY = path.join(__dirname, '..', 'screens');
-// In the afternoon, some of the sample's doses are taken and some are still due.
-const START_TIME = '14:30';
-// The sample is relative to the day, so a fixed day gives the same screens in each run.
-const START_DATE = '2027-01-10';
 
 export function listScreenStates(): AreaScreenState[] {
   const loadModule = createRequire(__filename);
@@ -53,8 +49,6 @@ export async function openScreenState(
     scenario,
     theme,
     fontScale: variant.fontScale,
-    time: START_TIME,
-    date: START_DATE,
   });
   await steps?.(new PreviewUser(page), { en, fr, de }[language]);
   await waitUntilIdle(page);
