@@ -1,7 +1,7 @@
 // pdf_viewer.mjs reads a global that pdf.mjs defines, so the order of these two imports matters.
 import { AnnotationMode, TouchManager, type PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { EventBus, PDFLinkService, PDFViewer, type PDFPageView } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
-import { clampValue } from '../src/domain/attachments/zoom';
+import { clampValue } from '../src/domain/attachments/geometry';
 import { MAX_PDF_ZOOM, MIN_PDF_ZOOM, type PdfPosition } from '../src/platform/pdfViewerProtocol';
 
 /** 16 MB a canvas. pdf.js keeps ten pages, and draws the visible part of a zoomed page on a second canvas. */

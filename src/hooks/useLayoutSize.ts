@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from '../domain/attachments/zoom';
+import type { Size } from '../domain/attachments/geometry';
 
 /** Returns a view's size, zero before its first layout, and the `onLayout` handler that measures it. */
 export function useLayoutSize(): [Size, (event: LayoutChangeEvent) => void] {

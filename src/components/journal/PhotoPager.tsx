@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Attachment } from '../../domain/attachments/attachment';
-import { clampValue } from '../../domain/attachments/zoom';
+import { clampValue } from '../../domain/attachments/geometry';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useLocalization } from '../../hooks/useLocalization';
 import { SPACING } from '../../theme/metrics';

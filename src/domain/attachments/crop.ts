@@ -1,5 +1,5 @@
 import type { CropRectangle } from '../../platform/ImageEncoder';
-import { clampValue, type Size } from './zoom';
+import { clampValue, type Size } from './geometry';
 
 export const CROP_EDGES = ['left', 'top', 'right', 'bottom'] as const;
 export type CropEdge = (typeof CROP_EDGES)[number];

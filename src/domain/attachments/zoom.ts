@@ -1,12 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import { clampValue, type Point, type Size } from './geometry';
 
 /** `x` and `y` are the offset of the image's centre from the frame's centre. */
 export interface Zoom extends Point {
@@ -17,17 +9,6 @@ export const MAX_ZOOM_SCALE = 8;
 export const INITIAL_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 
 // Gestures call the worklets below on the UI thread.
-
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(maximum, Math.max(minimum, value));
-}
-
-/** Returns the largest size with the proportions of `imageSize` that fits in `frameSize`. */
-export function fitSize(imageSize: Size, frameSize: Size): Size {
-  const scale = Math.min(frameSize.width / imageSize.width, frameSize.height / imageSize.height);
-  return { width: imageSize.width * scale, height: imageSize.height * scale };
-}
 
 export interface ZoomLayout {
   frameSize: Size;

@@ -1,5 +1,5 @@
 import type { Attachment } from '../attachments/attachment';
-import type { Size } from '../attachments/zoom';
+import type { Size } from '../attachments/geometry';
 
 export const COMPARISON_LAYOUTS = ['sideBySide', 'stacked'] as const;
 export type ComparisonLayout = (typeof COMPARISON_LAYOUTS)[number];

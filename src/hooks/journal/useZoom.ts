@@ -8,14 +8,8 @@ import {
 } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming, type AnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import {
-  INITIAL_ZOOM,
-  panZoom,
-  scaleZoom,
-  type Point,
-  type Zoom,
-  type ZoomLayout,
-} from '../../domain/attachments/zoom';
+import type { Point } from '../../domain/attachments/geometry';
+import { INITIAL_ZOOM, panZoom, scaleZoom, type Zoom, type ZoomLayout } from '../../domain/attachments/zoom';
 
 const DOUBLE_TAP_FACTOR = 3;
 

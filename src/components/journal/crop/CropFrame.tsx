@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { moveBounds, moveEdge, type CropBounds } from '../../../domain/attachments/crop';
-import { fitSize, type Point, type Size } from '../../../domain/attachments/zoom';
+import { fitSize, type Point, type Size } from '../../../domain/attachments/geometry';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { MIN_TOUCH_TARGET, RADIUS } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/themes';
