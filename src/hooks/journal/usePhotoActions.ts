@@ -4,7 +4,7 @@ import type { Attachment } from '../../domain/attachments/attachment';
 import { MAX_PHOTO_COUNT } from '../../domain/observations/observation';
 import type { ObservationFormValues } from '../../domain/observations/observationForm';
 import type { CropRectangle } from '../../platform/ImageEncoder';
-import type { PhotoPickResult } from '../../platform/PhotoSource';
+import { requestPhotos, type PhotoOrigin } from '../../services/attachments/requestPhotos';
 import {
   cropPhoto,
   getPhotoProblem,
@@ -24,7 +24,7 @@ export interface PhotoActionOptions {
 
 interface PhotoActions {
   problem: PhotoProblem | null;
-  addPhotos: (source: 'camera' | 'library') => void;
+  addPhotos: (source: PhotoOrigin) => void;
   applyCrop: (photo: Attachment, crop: CropRectangle) => void;
   removePhoto: (photo: Attachment) => void;
 }
@@ -55,17 +55,13 @@ export function usePhotoActions({
     await flushDraft();
   }
 
-  async function pickAndStorePhotos(source: 'camera' | 'library'): Promise<PhotoProblem | null> {
+  async function pickAndStorePhotos(source: PhotoOrigin): Promise<PhotoProblem | null> {
     // Android may destroy the activity while the picker is open; the draft then receives its photos.
     await flushDraft({ isRequired: true });
-    const { photoSource } = services;
     const freeCount = MAX_PHOTO_COUNT - form.getValues('photos').length;
-    const result = await (
-      source === 'camera' ? photoSource.takePhoto() : photoSource.pickPhotos(freeCount)
-    ).catch((): PhotoPickResult => ({ status: 'unavailable' }));
+    const result = await requestPhotos(services, source, freeCount);
     if (result.status === 'cancelled') return null;
-    if (result.status !== 'picked')
-      return result.status === 'denied' ? `${source}Denied` : `${source}Unavailable`;
+    if (result.status === 'refused') return result.problem;
 
     onEncodingChange(true);
     const stored = await storeObservationPhotos(

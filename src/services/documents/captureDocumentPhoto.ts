@@ -1,6 +1,6 @@
 import { documentCaptureTable } from '../../data/repositories/documentRepository';
 import type { DocumentFields } from '../../domain/documents/documentForm';
-import type { PhotoPickResult } from '../../platform/PhotoSource';
+import { requestPhotos, type PhotoOrigin } from '../attachments/requestPhotos';
 import { storePickedPhoto } from '../attachments/storePhoto';
 import { createId } from '../createId';
 import type { Services } from '../Services';
@@ -36,29 +36,17 @@ function endCapture({ database }: Services): Promise<void> {
 /** Never rejects. `fields` are the editor's current values, kept in case the app is relaunched meanwhile. */
 export async function captureDocumentPhoto(
   services: Services,
-  { source, fields }: { source: 'camera' | 'library'; fields: DocumentFields },
+  { source, fields }: { source: PhotoOrigin; fields: DocumentFields },
 ): Promise<StagingResult> {
-  const { database, photoSource } = services;
   try {
-    await database.runTransaction((sql) => documentCaptureTable.saveValue(sql, fields));
+    await services.database.runTransaction((sql) => documentCaptureTable.saveValue(sql, fields));
   } catch (error) {
     return { status: 'refused', problem: getImportProblem(error) };
   }
 
-  const picking = source === 'camera' ? photoSource.takePhoto() : photoSource.pickPhotos(1);
-  const pickResult = await picking.catch((): PhotoPickResult => ({ status: 'unavailable' }));
+  const result = await requestPhotos(services, source, 1);
   await endCapture(services);
-
-  switch (pickResult.status) {
-    case 'picked':
-      return stagePhoto(services, pickResult.uris[0]);
-    case 'cancelled':
-      return { status: 'cancelled' };
-    case 'denied':
-      return { status: 'refused', problem: `${source}Denied` };
-    case 'unavailable':
-      return { status: 'refused', problem: `${source}Unavailable` };
-  }
+  return result.status === 'picked' ? stagePhoto(services, result.uris[0]) : result;
 }
 
 /** Resolves to the editor's state if the app was relaunched while that editor had a picker open. */

@@ -6,6 +6,7 @@ import { toTimestamp } from '../../domain/time/timestamp';
 import { StorageFullError, UnreadableImageError } from '../../platform/errors';
 import type { PickedFile } from '../../platform/FilePicker';
 import type { PdfDefect } from '../../platform/pdfViewerProtocol';
+import type { PhotoAccessProblem } from '../attachments/requestPhotos';
 import { storePhoto } from '../attachments/storePhoto';
 import { createId } from '../createId';
 import { createAttachmentPath } from '../files/filePaths';
@@ -15,13 +16,7 @@ import type { Services } from '../Services';
 // A staged file is an unsaved attachment whose file is pending. Its `ownerId` is the future document's id.
 
 export type ImportProblem =
-  | PdfDefect
-  | 'tooLarge'
-  | 'empty'
-  | 'unsupportedType'
-  | 'unreadable'
-  | 'storageFull'
-  | `${'camera' | 'library'}${'Denied' | 'Unavailable'}`;
+  PdfDefect | 'tooLarge' | 'empty' | 'unsupportedType' | 'unreadable' | 'storageFull' | PhotoAccessProblem;
 
 export type StagingResult =
   | { status: 'staged'; attachment: Attachment; suggestedTitle: string }

@@ -3,17 +3,11 @@ import { MAX_PHOTO_COUNT } from '../../domain/observations/observation';
 import type { ObservationDraft } from '../../domain/observations/observationForm';
 import { StorageFullError } from '../../platform/errors';
 import type { CropRectangle } from '../../platform/ImageEncoder';
+import type { PhotoAccessProblem } from '../attachments/requestPhotos';
 import { storePhoto, storePickedPhoto } from '../attachments/storePhoto';
 import type { Services } from '../Services';
 
-export type PhotoProblem =
-  | 'cameraDenied'
-  | 'libraryDenied'
-  | 'cameraUnavailable'
-  | 'libraryUnavailable'
-  | 'unreadable'
-  | 'storageFull'
-  | 'tooMany';
+export type PhotoProblem = PhotoAccessProblem | 'unreadable' | 'storageFull' | 'tooMany';
 
 export interface StoredPhotos {
   photos: Attachment[];
