@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { MIN_SEVERE_SEVERITY } from '../../domain/observations/severity';
 import type { Summary } from '../../domain/summary/summary';
 import { useLocalization } from '../../hooks/useLocalization';
+import { formatDateRange } from '../../i18n/formatDateRange';
 import { FigureTile } from '../ui/FigureTile';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TileRow } from '../ui/TileRow';
-import { formatDateRange } from './chartText';
 
 /** Two tiles a line on a phone, and four on a tablet. */
 const MIN_TILE_WIDTH = 132;

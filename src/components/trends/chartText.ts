@@ -1,14 +1,6 @@
 import type { ChartBar, ChartMetric, DailyChart } from '../../domain/charts/dailyChart';
-import type { DateRange } from '../../domain/time/localDate';
 import type { Localization } from '../../i18n/createLocalization';
 import { joinLabels } from '../ui/joinLabels';
-
-export function formatDateRange(
-  { text, formatDate }: Localization,
-  { startDate, endDate }: DateRange,
-): string {
-  return text.report.pdf.dateRange(formatDate(startDate), formatDate(endDate));
-}
 
 /** Returns "Highest severity per day", or per week. */
 export function formatChartTitle({ text }: Localization, metric: ChartMetric, chart: DailyChart): string {

@@ -2,11 +2,12 @@ import type { DoseRecord } from '../../../domain/doses/doseRecord';
 import type { Observation } from '../../../domain/observations/observation';
 import type { Result } from '../../../domain/results/result';
 import { getRecordedDate, getRecordedTime, type Timestamp } from '../../../domain/time/timestamp';
+import { formatDateRange } from '../../../i18n/formatDateRange';
 import { formatTreatmentTitle } from '../../../i18n/formatTreatment';
 import type { ReportContext } from './ReportContext';
 
-export function formatRange({ labels, formatDate, content: { range } }: ReportContext): string {
-  return labels.dateRange(formatDate(range.startDate), formatDate(range.endDate));
+export function formatRange(context: ReportContext): string {
+  return formatDateRange(context, context.content.range);
 }
 
 export function formatBirthDate({ labels, formatDate, content: { profile } }: ReportContext): string {
