@@ -6,7 +6,7 @@ import { profileTable } from '../../src/data/repositories/profileRepository';
 import { readSettings } from '../../src/data/repositories/settingsRepository';
 import { COLLECTION_NAMES, mapCollections } from '../../src/domain/backup/backupFormat';
 import { getThumbnailPath } from '../../src/services/files/filePaths';
-import { removeLeftoverFiles } from '../../src/services/files/pendingFiles';
+import { removeOrphanFiles } from '../../src/services/files/pendingFiles';
 import { openTestServices, type TestDevice, type TestServices } from '../createTestDevice';
 
 export type Snapshot = Awaited<ReturnType<typeof readSnapshot>>;
@@ -48,6 +48,6 @@ export async function listOrphanPaths({ database, fileStore }: TestServices): Pr
 /** Does what a launch does before the first screen, and waits for its clean-up. */
 export async function relaunchServices(device: TestDevice): Promise<TestServices> {
   const services = await openTestServices(device);
-  await removeLeftoverFiles(services);
+  await removeOrphanFiles(services);
   return services;
 }

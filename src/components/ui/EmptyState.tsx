@@ -41,17 +41,15 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const styles = useStyles(createStyles);
   const hasLargeText = useHasLargeText();
-  const isSpaceScarce = useWindowDimensions().height < MIN_HALO_WINDOW_HEIGHT || hasLargeText;
+  const isCondensed = useWindowDimensions().height < MIN_HALO_WINDOW_HEIGHT || hasLargeText;
   return (
-    <View
-      style={[styles.container, isCompact ? styles.compact : [styles.full, isSpaceScarce && styles.tight]]}
-    >
+    <View style={[styles.container, isCompact ? styles.compact : [styles.full, isCondensed && styles.tight]]}>
       {isCompact ? (
         <IconTile icon={icon} color={iconColor} />
       ) : (
-        <View style={!isSpaceScarce && styles.halo}>
-          <View style={[styles.disc, isSpaceScarce && styles.smallDisc]}>
-            <Icon icon={icon} color={iconColor} size={isSpaceScarce ? 30 : 44} strokeWidth={1.75} />
+        <View style={!isCondensed && styles.halo}>
+          <View style={[styles.disc, isCondensed && styles.smallDisc]}>
+            <Icon icon={icon} color={iconColor} size={isCondensed ? 30 : 44} strokeWidth={1.75} />
           </View>
         </View>
       )}
@@ -72,7 +70,7 @@ export function EmptyState({
         <Button
           {...action}
           variant={isCompact ? 'text' : 'primary'}
-          style={isCompact ? styles.compactAction : [styles.action, isSpaceScarce && styles.tightAction]}
+          style={isCompact ? styles.compactAction : [styles.action, isCondensed && styles.tightAction]}
         />
       )}
       {secondaryAction && <Button {...secondaryAction} variant="text" />}

@@ -1,13 +1,13 @@
 import { BackupError } from './BackupError';
 import type { RecordLists } from './backupFormat';
 import type { BackupEvent } from './BackupParser';
-import { FileChecker, type FilePiece } from './FileChecker';
+import { FileChecker, type FileChunk } from './FileChecker';
 import { RecordCollector } from './RecordCollector';
 
 /** The valid content of one chunk of a backup. */
 export interface CheckedContent {
   batch: RecordLists | null;
-  filePieces: FilePiece[];
+  fileChunks: FileChunk[];
 }
 
 /** Validates the records and files of a backup, across its parts. It stores nothing. */
@@ -21,19 +21,19 @@ export class ContentChecker {
   /** Returns null from the first invalid event on. `checkContent` then throws its cause. */
   checkEvents(events: readonly BackupEvent[]): CheckedContent | null {
     if (this.contentError) return null;
-    const filePieces: FilePiece[] = [];
+    const fileChunks: FileChunk[] = [];
     try {
       for (const event of events) {
         if (event.type === 'record') this.records.addRecord(event.kind, event.record);
-        else if (event.type === 'fileData') filePieces.push(this.files.addData(event.base64, event.mimeType));
-        else filePieces.push(this.files.finishFile(event.id));
+        else if (event.type === 'fileData') fileChunks.push(this.files.addData(event.base64, event.mimeType));
+        else fileChunks.push(this.files.finishFile(event.id));
       }
     } catch (error) {
       if (!(error instanceof BackupError) || error.problem.type === 'limitExceeded') throw error;
       this.contentError = error;
       return null;
     }
-    return { batch: this.records.takeBatch(), filePieces };
+    return { batch: this.records.takeBatch(), fileChunks };
   }
 
   /** Call it after the last event of the last part. */

@@ -4,7 +4,7 @@ import { Base64Aligner } from './Base64Aligner';
 import type { IntegrityChecker } from './IntegrityChecker';
 
 /** Each `base64` decodes by itself, and may be empty. That of `fileEnd` is the file's last group. */
-export type FilePiece =
+export type FileChunk =
   | { type: 'fileData'; base64: string; mimeType: string | null }
   | { type: 'fileEnd'; base64: string; id: string };
 
@@ -18,15 +18,15 @@ export class FileChecker {
   private readonly byteCountsById = new Map<string, number | null>();
   private aligner = new Base64Aligner();
 
-  addData(base64: string, mimeType: string | null): FilePiece {
-    const groups = this.aligner.alignPiece(base64);
+  addData(base64: string, mimeType: string | null): FileChunk {
+    const groups = this.aligner.alignChunk(base64);
     if (this.aligner.byteCount > MAX_ATTACHMENT_BYTES) {
       throw new BackupError({ type: 'limitExceeded' }, `a file exceeds ${MAX_ATTACHMENT_BYTES} bytes`);
     }
     return { type: 'fileData', base64: groups, mimeType };
   }
 
-  finishFile(id: unknown): FilePiece {
+  finishFile(id: unknown): FileChunk {
     if (typeof id !== 'string' || this.byteCountsById.has(id)) {
       throw createInvalidFileError(`files[].id must be a unique string, received ${JSON.stringify(id)}`);
     }

@@ -65,13 +65,13 @@ export function useZoom(layout: ZoomLayout, onZoomChange?: (isZoomed: boolean) =
     const { x, y, scale } = liveZoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
-  const centre = { x: layout.frameSize.width / 2, y: layout.frameSize.height / 2 };
+  const center = { x: layout.frameSize.width / 2, y: layout.frameSize.height / 2 };
 
   return {
     gesture: useSimultaneousGestures(pinchGesture, panGesture, doubleTapGesture),
     imageStyle,
     scale: settledZoom.scale,
-    zoomBy: (factor) => animateZoom(scaleZoom(settledZoom, factor, centre, layout)),
+    zoomBy: (factor) => animateZoom(scaleZoom(settledZoom, factor, center, layout)),
     panBy: (offset) => animateZoom(panZoom(settledZoom, offset, layout)),
   };
 }

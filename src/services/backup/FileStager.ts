@@ -1,6 +1,6 @@
 import { listPendingPaths } from '../../data/repositories/pendingFileRepository';
 import type { Attachment } from '../../domain/attachments/attachment';
-import type { FilePiece } from '../../domain/backup/FileChecker';
+import type { FileChunk } from '../../domain/backup/FileChecker';
 import { createAttachmentPath, getFileExtension } from '../files/filePaths';
 import { removePendingFiles, writePendingFile } from '../files/pendingFiles';
 import type { Services } from '../Services';
@@ -25,10 +25,10 @@ export class FileStager {
     return path;
   }
 
-  async writePiece(piece: FilePiece): Promise<void> {
-    if (piece.type === 'fileData') return this.writeGroups(piece.base64, piece.mimeType ?? DEFAULT_MIME_TYPE);
-    await this.writeGroups(piece.base64, DEFAULT_MIME_TYPE);
-    if (this.currentPath !== null) this.pathsById.set(piece.id, this.currentPath);
+  async writeChunk(chunk: FileChunk): Promise<void> {
+    if (chunk.type === 'fileData') return this.writeGroups(chunk.base64, chunk.mimeType ?? DEFAULT_MIME_TYPE);
+    await this.writeGroups(chunk.base64, DEFAULT_MIME_TYPE);
+    if (this.currentPath !== null) this.pathsById.set(chunk.id, this.currentPath);
     this.currentPath = null;
   }
 

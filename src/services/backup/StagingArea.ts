@@ -18,8 +18,8 @@ export class StagingArea implements BackupSink {
     this.files = new FileStager(services);
   }
 
-  async storeContent({ batch, filePieces }: CheckedContent): Promise<void> {
-    for (const piece of filePieces) await this.files.writePiece(piece);
+  async storeContent({ batch, fileChunks }: CheckedContent): Promise<void> {
+    for (const chunk of fileChunks) await this.files.writeChunk(chunk);
     if (!batch) return;
     await writeText(this.services.fileStore, this.getBatchPath(this.batchCount), JSON.stringify(batch));
     this.batchCount += 1;

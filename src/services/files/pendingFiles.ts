@@ -56,7 +56,7 @@ export async function deleteAttachmentRecords(
 }
 
 /** Removes what the previous run left. Call it before any workflow lists a new path. */
-export async function removeLeftoverFiles(services: Services): Promise<void> {
+export async function removeOrphanFiles(services: Services): Promise<void> {
   // The directory goes at once: a restore can start writing there before the database has answered.
   await Promise.all([
     services.fileStore.deleteDirectory(TEMPORARY_DIRECTORY),

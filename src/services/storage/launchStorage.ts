@@ -1,6 +1,6 @@
 import type { Settings } from '../../domain/settings/settings';
 import type { DeviceServices } from '../../platform/DeviceServices';
-import { removeLeftoverFiles } from '../files/pendingFiles';
+import { removeOrphanFiles } from '../files/pendingFiles';
 import type { Services } from '../Services';
 import { loadSettings } from '../settings/settingsService';
 import { getStorageFailure, openStorage, type StorageFailure } from './openStorage';
@@ -15,7 +15,7 @@ export async function launchStorage(device: DeviceServices): Promise<LaunchResul
     services = await openStorage(device);
     const settings = await loadSettings(services);
     // The next launch repeats a clean-up that fails.
-    removeLeftoverFiles(services).catch(() => undefined);
+    removeOrphanFiles(services).catch(() => undefined);
     return { status: 'ready', services, settings };
   } catch (error) {
     await services?.database.close().catch(() => undefined);

@@ -1,13 +1,13 @@
 import { Base64Aligner } from '../Base64Aligner';
 
-function alignPieces(pieces: string[]) {
+function alignChunks(chunks: string[]) {
   const aligner = new Base64Aligner();
-  const groups = [...pieces.map((piece) => aligner.alignPiece(piece)), aligner.getLastGroup()];
+  const groups = [...chunks.map((chunk) => aligner.alignChunk(chunk)), aligner.getLastGroup()];
   return { groups, isValid: aligner.isValid, byteCount: aligner.byteCount };
 }
 
 it('returns only complete groups', () => {
-  expect(alignPieces(['aGVsb', 'G8gd', 'w=', '='])).toEqual({
+  expect(alignChunks(['aGVsb', 'G8gd', 'w=', '='])).toEqual({
     groups: ['aGVs', 'bG8g', '', '', 'dw=='],
     isValid: true,
     byteCount: 7,
@@ -17,9 +17,9 @@ it('returns only complete groups', () => {
 it.each([
   ['an invalid character', ['aG!s']],
   ['data after padding', ['aG==aGVs']],
-  ['data in a piece after padding', ['aG==', 'aGVs']],
+  ['data in a chunk after padding', ['aG==', 'aGVs']],
   ['one leftover character', ['aGVsb']],
   ['no data', ['']],
-])('refuses %s', (_, pieces) => {
-  expect(alignPieces(pieces).isValid).toBe(false);
+])('refuses %s', (_, chunks) => {
+  expect(alignChunks(chunks).isValid).toBe(false);
 });

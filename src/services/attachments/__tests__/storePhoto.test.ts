@@ -3,7 +3,7 @@ import { openTestServices } from '../../../../test/createTestDevice';
 import { storeTestPhoto } from '../../../../test/observationDrafts';
 import { StorageFullError } from '../../../platform/errors';
 import { getThumbnailPath } from '../../files/filePaths';
-import { removeLeftoverFiles } from '../../files/pendingFiles';
+import { removeOrphanFiles } from '../../files/pendingFiles';
 import { ensureThumbnail } from '../thumbnails';
 
 describe('storePickedPhoto', () => {
@@ -36,7 +36,7 @@ describe('storePickedPhoto', () => {
     const services = await openTestServices();
     await storeTestPhoto(services);
 
-    await removeLeftoverFiles(services);
+    await removeOrphanFiles(services);
 
     expect(services.fileStore.listPaths()).toEqual([]);
   });

@@ -7,7 +7,7 @@ import { seedRecords } from '../../../../test/seedRecords';
 import { listStoredDocuments } from '../../../data/repositories/documentRepository';
 import { resultTable } from '../../../data/repositories/resultRepository';
 import type { Attachment } from '../../../domain/attachments/attachment';
-import { removeLeftoverFiles } from '../../files/pendingFiles';
+import { removeOrphanFiles } from '../../files/pendingFiles';
 import { deleteDocument, saveDocument } from '../documentService';
 import { createSharedCopy } from '../sharedCopy';
 import { discardStagedFile, pickDocumentFile } from '../stageDocumentFile';
@@ -28,7 +28,7 @@ describe('saveDocument', () => {
     const attachment = await addDocument(services);
 
     await discardStagedFile(services, attachment);
-    await removeLeftoverFiles(services);
+    await removeOrphanFiles(services);
 
     expect(services.fileStore.listPaths()).toEqual([attachment.fileUri]);
   });

@@ -4,7 +4,7 @@ import { encodeFakeImage } from '../../../../test/fakes/FakeImageEncoder';
 import { listPendingPaths } from '../../../data/repositories/pendingFileRepository';
 import { MAX_ATTACHMENT_BYTES } from '../../../domain/attachments/attachment';
 import { StorageFullError } from '../../../platform/errors';
-import { removeLeftoverFiles } from '../../files/pendingFiles';
+import { removeOrphanFiles } from '../../files/pendingFiles';
 import { pickDocumentFile } from '../stageDocumentFile';
 
 function createPdfOfSize(byteCount: number): Buffer {
@@ -86,7 +86,7 @@ describe('pickDocumentFile', () => {
     offerFile(services, encodeFakePdf());
     await pickDocumentFile(services);
 
-    await removeLeftoverFiles(services);
+    await removeOrphanFiles(services);
 
     expect(services.fileStore.listPaths()).toEqual([]);
   });

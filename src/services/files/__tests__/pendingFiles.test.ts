@@ -2,7 +2,7 @@ import { buildAttachment } from '../../../../test/builders';
 import { openTestServices, type TestServices } from '../../../../test/createTestDevice';
 import { seedRecords } from '../../../../test/seedRecords';
 import { createTemporaryPath } from '../filePaths';
-import { removeLeftoverFiles, removePendingFiles, writePendingFile } from '../pendingFiles';
+import { removeOrphanFiles, removePendingFiles, writePendingFile } from '../pendingFiles';
 
 const PATH = 'attachments/photo.jpg';
 
@@ -28,7 +28,7 @@ it('removes at launch a file whose record never committed, and keeps an owned on
   await seedRecords(services, { attachments: [attachment] });
   await writeFile(services);
 
-  await removeLeftoverFiles(services);
+  await removeOrphanFiles(services);
 
   expect(services.fileStore.listPaths()).toEqual([attachment.fileUri]);
 });
@@ -39,7 +39,7 @@ it('retries at launch a removal that failed', async () => {
   jest.spyOn(services.fileStore, 'deleteFile').mockRejectedValueOnce(new Error('EBUSY'));
   await removePendingFiles(services, [PATH]);
 
-  await removeLeftoverFiles(services);
+  await removeOrphanFiles(services);
 
   expect(services.fileStore.listPaths()).toEqual([]);
 });
@@ -48,7 +48,7 @@ it('removes temporary exports and reports at launch', async () => {
   const services = await openTestServices();
   await services.fileStore.writeBase64(createTemporaryPath('report.pdf'), 'AAAA');
 
-  await removeLeftoverFiles(services);
+  await removeOrphanFiles(services);
 
   expect(services.fileStore.listPaths()).toEqual([]);
 });

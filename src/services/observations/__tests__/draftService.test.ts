@@ -2,7 +2,7 @@ import { openTestServices } from '../../../../test/createTestDevice';
 import { buildDraft, DRAFT_OBSERVATION_ID, storeTestPhoto } from '../../../../test/observationDrafts';
 import { StorageFullError } from '../../../platform/errors';
 import { getThumbnailPath } from '../../files/filePaths';
-import { removeLeftoverFiles } from '../../files/pendingFiles';
+import { removeOrphanFiles } from '../../files/pendingFiles';
 import { DraftAutosaver } from '../DraftAutosaver';
 import { loadDraft, saveDraft } from '../draftService';
 import { loadEditorState } from '../loadEditorState';
@@ -16,7 +16,7 @@ describe('a draft', () => {
     const draft = buildDraft({ photos: [await storeTestPhoto(services)] });
     await saveDraft(services, draft);
 
-    await removeLeftoverFiles(services);
+    await removeOrphanFiles(services);
 
     expect(await loadDraft(services)).toEqual(draft);
   });

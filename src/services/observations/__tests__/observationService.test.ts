@@ -7,7 +7,7 @@ import { createTemporaryDirectory } from '../../../../test/temporaryDirectory';
 import { attachmentTable } from '../../../data/repositories/attachmentRepository';
 import { observationTable } from '../../../data/repositories/observationRepository';
 import { getThumbnailPath } from '../../files/filePaths';
-import { removeLeftoverFiles } from '../../files/pendingFiles';
+import { removeOrphanFiles } from '../../files/pendingFiles';
 import { loadDraft, saveDraft } from '../draftService';
 import { storeObservationPhotos } from '../observationPhotos';
 import { deleteObservation, findObservationWithPhotos, saveObservation } from '../observationService';
@@ -50,7 +50,7 @@ describe('saveObservation', () => {
     await saveDraft(services, buildDraft({ photos: [photo] }));
 
     await saveObservation(services, buildDraft({ photos: [photo] }));
-    await removeLeftoverFiles(services);
+    await removeOrphanFiles(services);
 
     expect(await loadDraft(services)).toBeNull();
     expect(services.fileStore.listPaths()).toEqual([photo.fileUri, getThumbnailPath(photo.fileUri)]);
