@@ -9,6 +9,7 @@ function openCalendar(user: PreviewUser, text: Dictionary): Promise<void> {
 export const screenStates: ScreenState[] = [
   { name: 'month', scenario: 'sample', steps: openCalendar },
   { name: 'empty', scenario: 'empty', steps: openCalendar },
+  { name: 'long-text', scenario: 'long-text', steps: openCalendar },
   { name: 'loading', scenario: 'sample,slow-reads', steps: openCalendar },
   { name: 'error', scenario: 'sample,failing-reads', steps: openCalendar },
   {

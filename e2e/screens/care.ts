@@ -102,6 +102,15 @@ export const screenStates: ScreenState[] = [
     },
   },
   {
+    name: 'editor-long-text',
+    scenario: 'long-text',
+    async steps(user, text) {
+      await openAppointment(user, text, text.care.preparation.progress(1, 3));
+      await user.pressButton(text.care.appointments.edit);
+      await (await user.findControl('textbox', text.care.preparation.itemLabel(3))).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'editor-past-reminder',
     scenario: 'sample',
     async steps(user, text) {

@@ -95,6 +95,25 @@ export const screenStates: ScreenState[] = [
       await user.revealText(text.common.openSettings);
     },
   },
+  {
+    name: 'editor-long-text',
+    scenario: 'long-text',
+    async steps(user, text) {
+      await openDetail(user, text);
+      await user.pressButton(text.common.edit);
+      await user.findControl('button', text.journal.editor.moreDetails);
+    },
+  },
+  {
+    name: 'editor-save-failed',
+    scenario: 'empty,full-disk',
+    async steps(user, text) {
+      await openEditor(user, text);
+      await user.pressControl('radio', text.common.severityValue(6));
+      await user.pressButton(text.common.save);
+      await user.revealText(text.common.errors.storageFull);
+    },
+  },
   { name: 'draft-notice', scenario: '', steps: interruptEditor },
   {
     name: 'draft-prompt',
@@ -117,6 +136,14 @@ export const screenStates: ScreenState[] = [
   },
   { name: 'detail', scenario: 'sample', steps: openDetail },
   { name: 'detail-long-text', scenario: 'long-text', steps: openDetail },
+  {
+    name: 'detail-delete',
+    scenario: 'sample',
+    async steps(user, text) {
+      await openDetail(user, text);
+      await user.pressButton(text.journal.deletion.action);
+    },
+  },
   { name: 'gallery', scenario: 'sample', steps: openGallery },
   {
     name: 'gallery-zoomed',

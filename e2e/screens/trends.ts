@@ -28,6 +28,21 @@ async function openComparison(user: PreviewUser, text: Dictionary): Promise<void
   await user.pressButton(new RegExp(`^${text.trends.timeline.compare}$`));
 }
 
+/** Records one severity on a day before the default period, which stays empty. */
+async function openEmptyPeriod(user: PreviewUser, text: Dictionary): Promise<void> {
+  const { common, journal } = text;
+  await user.pressButton(journal.list.addFirst);
+  await user.pressButton(`${journal.editor.when}, ${common.date}`);
+  await user.page.locator('input[type=date]').fill('2026-11-01');
+  await user.pressButton(common.done);
+  await user.pressControl('radio', common.severityValue(3));
+  await user.pressButton(common.save);
+  await user.revealText(journal.editor.saved);
+  await user.page.getByText(journal.editor.saved).waitFor({ state: 'hidden' });
+  await openTrends(user, text);
+  await user.revealText(text.trends.empty.title);
+}
+
 export const screenStates: ScreenState[] = [
   { name: 'card', scenario: 'sample', steps: (user, text) => user.revealText(text.trends.recentDays(14)) },
   { name: 'period-30-days', scenario: 'sample', steps: openTrends },
@@ -47,6 +62,16 @@ export const screenStates: ScreenState[] = [
     async steps(user, text) {
       await openPeriod(user, text, text.report.presets.last90Days);
       await user.revealText(text.trends.timeline.openHint);
+    },
+  },
+  { name: 'period-empty', scenario: 'empty', steps: openEmptyPeriod },
+  {
+    name: 'loading',
+    scenario: 'sample',
+    async steps(user, text) {
+      await user.revealText(text.trends.recentDays(14));
+      await user.startFailure('slow-reads');
+      await openTrends(user, text);
     },
   },
   { name: 'long-text', scenario: 'long-text', steps: openTrends },
@@ -74,6 +99,14 @@ export const screenStates: ScreenState[] = [
       await user.startFailure('failing-reads');
       await openTrends(user, text);
       await user.revealText(text.common.errors.loadTitle);
+    },
+  },
+  {
+    name: 'photos-empty',
+    scenario: 'empty',
+    async steps(user, text) {
+      await openEmptyPeriod(user, text);
+      await user.pressButton(text.trends.timeline.title);
     },
   },
   { name: 'photos-timeline', scenario: 'sample', steps: openTimeline },

@@ -1,6 +1,7 @@
 import { splitDuration } from '../domain/observations/duration';
 import type { ObservationContent } from '../domain/observations/observationForm';
 import { getSeverityBand } from '../domain/observations/severity';
+import { truncateText } from '../domain/text/truncateText';
 import type { Localization } from './createLocalization';
 
 /** Returns a text such as "1 h 30 min". */
@@ -14,9 +15,7 @@ export function formatDuration({ text }: Localization, durationMinutes: number):
 const MAX_PREVIEW_LENGTH = 120;
 
 export function formatNotesPreview(notes: string): string {
-  const characters = [...notes.trim().replace(/\s+/g, ' ')];
-  const preview = characters.slice(0, MAX_PREVIEW_LENGTH).join('');
-  return characters.length > MAX_PREVIEW_LENGTH ? `${preview}…` : preview;
+  return truncateText(notes.trim().replace(/\s+/g, ' '), MAX_PREVIEW_LENGTH);
 }
 
 /** Names an observation by its symptoms, or else by its notes, mood or severity. */

@@ -7,5 +7,5 @@ export const MIN_ROW_HEIGHT = 52;
 export const MAX_CONTENT_WIDTH = 640;
 export const MIN_TABLET_WIDTH = 768;
 export const MAX_FONT_SCALE = 2;
-/** For screen titles and tab labels, which never scroll away and would crowd out the content. */
+/** For titles, tab labels and other text that never scrolls away and would crowd out the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;

@@ -1,10 +1,14 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getSeverityBand } from '../../domain/observations/severity';
 import { RADIUS } from '../../theme/metrics';
 import { getSeverityColorTokens } from '../../theme/severityColors';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../ui/Icon';
+
+/** The dot grows with the severity, so that the band does not depend on colour alone. */
+const DOT_SIZES = { mild: 6, moderate: 9, severe: 12 };
 
 /** A null `severity` draws a ring, so that it is not read as one of the bands. */
 export function ObservationMarker({ severity }: { severity: number | null }): ReactElement {
@@ -13,7 +17,8 @@ export function ObservationMarker({ severity }: { severity: number | null }): Re
     severity === null
       ? { borderWidth: 1.5, borderColor: colors.onSurfaceVariant }
       : { backgroundColor: colors[getSeverityColorTokens(severity).fill] };
-  return <View testID="observation-marker" style={[styles.dot, fillStyle]} />;
+  const size = DOT_SIZES[severity === null ? 'moderate' : getSeverityBand(severity)];
+  return <View testID="observation-marker" style={[styles.dot, fillStyle, { width: size, height: size }]} />;
 }
 
 export function AppointmentMarker(): ReactElement {
@@ -32,6 +37,6 @@ export function AttachmentMarker(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  dot: { width: 8, height: 8, borderRadius: RADIUS.full },
+  dot: { borderRadius: RADIUS.full },
   diamond: { width: 7, height: 7, margin: 1, borderRadius: 1, transform: [{ rotate: '45deg' }] },
 });

@@ -5,6 +5,7 @@ import { countDoneItems } from '../../domain/appointments/preparation';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { getDayOfMonth, toLocalDate } from '../../domain/time/localDate';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatAppointmentStart, getAppointmentTitle, getDoctorName } from '../../i18n/formatAppointment';
 import { joinLabels } from '../ui/joinLabels';
@@ -20,6 +21,7 @@ interface AppointmentRowProps {
 export function AppointmentRow({ appointment, isSelected, onPress }: AppointmentRowProps): ReactElement {
   const localization = useLocalization();
   const currentTime = useCurrentTime();
+  const hasLargeText = useHasLargeText();
   const { text, formatDate } = localization;
   const { prepItems, status } = appointment;
   const { date } = getLocalStart(appointment);
@@ -46,9 +48,9 @@ export function AppointmentRow({ appointment, isSelected, onPress }: Appointment
       title={title}
       subtitle={subtitleLines.filter(Boolean).join('\n')}
       subtitleColor={phase === 'started' ? 'primaryText' : undefined}
-      numberOfLines={3}
+      numberOfLines={hasLargeText ? 6 : 3}
       accessibilityLabel={joinLabels(
-        `${formatDate(date, 'shortMonth')} ${getDayOfMonth(date)}`,
+        `${getDayOfMonth(date)} ${formatDate(date, 'shortMonth')}`,
         title,
         ...subtitleLines,
       )}

@@ -20,11 +20,11 @@ export function DateTile({ date, isMuted }: DateTileProps): ReactElement {
   const color = isMuted ? 'onSurfaceVariant' : 'appointment';
   return (
     <View aria-hidden style={styles.tile}>
-      <AppText variant="micro" weight="bold" color={color} style={styles.month}>
-        {formatDate(date, 'shortMonth')}
-      </AppText>
       <AppText variant="headline" weight="extraBold" color={color} style={styles.day}>
         {getDayOfMonth(date)}
+      </AppText>
+      <AppText variant="micro" weight="bold" color={color} style={styles.month}>
+        {formatDate(date, 'shortMonth')}
       </AppText>
     </View>
   );
@@ -33,6 +33,8 @@ export function DateTile({ date, isMuted }: DateTileProps): ReactElement {
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     tile: {
+      // The month is drawn above the day but follows it, in the order of the row's accessible name.
+      flexDirection: 'column-reverse',
       minWidth: 50,
       minHeight: 50,
       alignItems: 'center',

@@ -3,12 +3,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findNextDose } from '../../domain/doses/doseTiming';
 import { joinDetails } from '../../domain/text/joinDetails';
+import { truncateText } from '../../domain/text/truncateText';
 import { useUpcomingDoseSources } from '../../hooks/medicines/useDoses';
 import { useCurrentTime, useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatRelativeDate } from '../../i18n/formatRelativeDate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { FigureTile } from '../ui/FigureTile';
+
+/** The name is cut here, because a line limit would cut the time that follows it. */
+const MAX_NAME_LENGTH = 24;
 
 /** Renders nothing without a coming dose. */
 export function NextDoseTile(): ReactElement | null {
@@ -30,7 +34,7 @@ export function NextDoseTile(): ReactElement | null {
         variant="summary"
         icon={Pill}
         label={localization.text.medicines.doses.nextDose}
-        value={joinDetails(treatment.name, dueText)}
+        value={joinDetails(truncateText(treatment.name, MAX_NAME_LENGTH), dueText)}
         onPress={() => navigation.navigate('Tabs', { screen: 'Health', params: { section: 'medicines' } })}
       />
     </View>

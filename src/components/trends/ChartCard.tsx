@@ -13,6 +13,7 @@ import type { ChartBar, ChartMetric, DailyChart } from '../../domain/charts/dail
 import type { LocalDate } from '../../domain/time/localDate';
 import { findNearestBar } from '../../domain/trends/findNearestBar';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLocalization } from '../../hooks/useLocalization';
 import { MIN_TOUCH_TARGET, SPACING } from '../../theme/metrics';
 import { getSeverityColorTokens } from '../../theme/severityColors';
@@ -41,6 +42,7 @@ interface ChartCardProps {
 /** A chart under the value of its selected bar. A tap, a drag or the arrows select another bar. */
 export function ChartCard({ chart, metric, height, defaultBar, onOpenBar }: ChartCardProps): ReactElement {
   const localization = useLocalization();
+  const hasLargeText = useHasLargeText();
   const { text } = localization;
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
   const { bars } = chart;
@@ -70,7 +72,7 @@ export function ChartCard({ chart, metric, height, defaultBar, onOpenBar }: Char
           aria-label={readout}
           accessibilityHint={text.trends.charts.openHint}
           onPress={() => onOpenBar(selectedBar)}
-          style={styles.readout}
+          style={[styles.readout, hasLargeText ? styles.wideReadout : styles.inlineReadout]}
         >
           <View style={styles.valueRow}>
             <AppText
@@ -115,8 +117,16 @@ export function ChartCard({ chart, metric, height, defaultBar, onOpenBar }: Char
 
 const styles = StyleSheet.create({
   card: { padding: CHART_CARD_PADDING },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   value: { flexShrink: 1 },
-  readout: { flex: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingLeft: SPACING.xs },
+  inlineReadout: { flex: 1 },
+  wideReadout: { width: '100%' },
+  readout: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingLeft: SPACING.xs },
 });

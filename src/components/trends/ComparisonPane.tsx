@@ -6,7 +6,7 @@ import { getPhotoDate, type TimelinePhoto } from '../../domain/trends/photoTimel
 import { useLocalization } from '../../hooks/useLocalization';
 import { useViewWidth } from '../../hooks/useViewWidth';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { MIN_ROW_HEIGHT, SPACING } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE, MIN_ROW_HEIGHT, SPACING } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
 import { useStyles } from '../../theme/useTheme';
 import { ZoomableImage } from '../journal/ZoomableImage';
@@ -58,8 +58,15 @@ export function ComparisonPane({ photo }: { photo: TimelinePhoto }): ReactElemen
         onPress={() => navigation.navigate('ObservationDetail', { observationId: observation.id })}
         style={styles.caption}
       >
-        <AppText variant="row">{date}</AppText>
-        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+        <AppText variant="row" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {date}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {details}
         </AppText>
       </Touchable>

@@ -9,7 +9,7 @@ import {
 } from '../../domain/trends/comparisonLayout';
 import { getPhotoDate, type PhotoComparison } from '../../domain/trends/photoTimeline';
 import { useLocalization } from '../../hooks/useLocalization';
-import { SPACING } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { CONTENT_COLUMN_STYLE } from '../ui/surfaceStyles';
@@ -27,7 +27,12 @@ export function PhotoComparisonView({ earlierPhoto, laterPhoto }: PhotoCompariso
 
   return (
     <View style={[styles.container, { paddingBottom: insets.bottom + SPACING.md }]}>
-      <AppText variant="label" color="onSurfaceVariant" align="center">
+      <AppText
+        variant="label"
+        color="onSurfaceVariant"
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {dayCount === 0 ? comparison.sameDay : comparison.interval(dayCount)}
       </AppText>
       <View style={[styles.panes, layout === 'sideBySide' && styles.sideBySide]}>

@@ -5,7 +5,7 @@ import { getPhotoDate, type TimelinePhoto } from '../../domain/trends/photoTimel
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { MIN_TOUCH_TARGET, SPACING } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '../../theme/metrics';
 import { Thumbnail } from '../journal/Thumbnail';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -34,7 +34,12 @@ export function PhotoSelectionBar({ selectedPhotos, onClear }: PhotoSelectionBar
         {selectedPhotos.map(({ attachment }) => (
           <Thumbnail key={attachment.id} attachment={attachment} size={MIN_TOUCH_TARGET} />
         ))}
-        <AppText variant="label" align={selectedCount === 0 ? 'center' : 'left'} style={styles.message}>
+        <AppText
+          variant="label"
+          align={selectedCount === 0 ? 'center' : 'left'}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.message}
+        >
           {message}
         </AppText>
         {selectedCount > 0 && (

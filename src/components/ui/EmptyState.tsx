@@ -94,7 +94,7 @@ function createStyles(theme: Theme) {
       backgroundColor: theme.isHighContrast ? 'transparent' : `${theme.colors.primary}24`,
     },
     disc: { ...getSurfaceStyle(theme), ...circle, width: 104, height: 104 },
-    smallDisc: { width: 68, height: 68 },
+    smallDisc: { width: 68, height: 68, marginBottom: SPACING.xs },
     message: { maxWidth: 340 },
     compactAction: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
     action: { marginTop: SPACING.lg, paddingHorizontal: SPACING.xl },

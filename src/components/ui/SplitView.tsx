@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import type { Theme } from '../../theme/themes';
@@ -8,19 +8,22 @@ import { ScreenFrame } from './ScreenFrame';
 interface SplitViewProps {
   /** Usually a `TabScreen`. It stays mounted when the window changes size. */
   list: ReactNode;
-  /** Usually a `StackScreen`, or an `EmptyState` while nothing is selected. Rendered on tablets only. */
+  /** Usually a `StackScreen`, or an `EmptyState` while nothing is selected. Shown on tablets only. */
   detail: ReactNode;
 }
 
 export function SplitView({ list, detail }: SplitViewProps): ReactElement {
   const styles = useStyles(createStyles);
   const isTablet = useIsTablet();
+  // In a narrowed window the pane is hidden but stays mounted, so a sheet that it opened keeps its text.
+  const [tabletDetail, setTabletDetail] = useState<ReactNode>(null);
+  if (isTablet && detail !== tabletDetail) setTabletDetail(detail);
   const hasDetail = isTablet && Boolean(detail);
   return (
     <ScreenFrame>
       <View style={styles.panes}>
         <View style={hasDetail ? styles.listBesideDetail : styles.listAlone}>{list}</View>
-        {hasDetail && <View style={styles.detail}>{detail}</View>}
+        <View style={hasDetail ? styles.detail : styles.hidden}>{tabletDetail}</View>
       </View>
     </ScreenFrame>
   );
@@ -31,6 +34,7 @@ function createStyles({ colors, borderWidth }: Theme) {
     panes: { flex: 1, flexDirection: 'row' },
     listAlone: { flex: 1 },
     listBesideDetail: { width: '42%', minWidth: 350, maxWidth: 440 },
+    hidden: { display: 'none' },
     detail: { flex: 1, borderLeftWidth: borderWidth, borderLeftColor: colors.outlineVariant },
   });
 }

@@ -1,10 +1,10 @@
 import type { Dictionary } from '../en';
 
 export const calendar: Dictionary['calendar'] = {
-  previousMonth: 'Voriger Monat',
+  previousMonth: 'Vorheriger Monat',
   nextMonth: 'Nächster Monat',
   chooseMonth: 'Monat wählen',
-  previousYear: 'Voriges Jahr',
+  previousYear: 'Vorheriges Jahr',
   nextYear: 'Nächstes Jahr',
   legend: { observation: 'Eintrag', appointment: 'Termin', photos: 'Fotos' },
   observationCount: (count) => (count === 1 ? '1 Eintrag' : `${count} Einträge`),

@@ -60,11 +60,11 @@ export const journal: Dictionary['journal'] = {
     notesPlaceholder: 'Was ist passiert, was hat geholfen …',
     notesTooLong: 'Ihre Notizen haben über 2.000 Zeichen. Es wurde nichts gekürzt.',
     moreDetails: 'Weitere Angaben',
-    moreDetailsHint: 'Auslöser, Dauer, schwere Ereignisse',
+    moreDetailsHint: 'Auslöser, Dauer, ernste Ereignisse',
     hours: 'Stunden',
     minutes: 'Minuten',
     invalidDuration: 'Geben Sie Stunden und ganze Minuten ein, etwa 1 und 30.',
-    seriousEvents: 'Schwere Ereignisse',
+    seriousEvents: 'Ernste Ereignisse',
     problems: {
       missingDetail: 'Machen Sie mindestens eine Angabe: Symptom, Stärke, Stimmung oder Notiz.',
       futureTime: 'Noch nicht gespeichert. Die Zeit darf höchstens 5 Minuten in der Zukunft liegen.',
@@ -127,7 +127,7 @@ export const journal: Dictionary['journal'] = {
   frequent: {
     title: 'Häufige Symptome',
     emptyTitle: 'Noch keine häufigen Symptome',
-    emptyMessage: 'Speichern Sie Ihre häufigsten Symptome und tragen Sie sie mit einem Tippen ein.',
+    emptyMessage: 'Speichern Sie Ihre häufigsten Symptome und tragen Sie sie mit einem Fingertipp ein.',
     add: 'Häufiges Symptom hinzufügen',
     edit: 'Häufiges Symptom bearbeiten',
     label: 'Symptom',

@@ -5,7 +5,7 @@ export const trends: Dictionary['trends'] = {
   recentDays: (dayCount) => `Letzte ${dayCount} Tage`,
   overview: 'Überblick',
   overviewInfo:
-    'Diese Zahlen zählen, was Sie eingetragen haben. Der PDF-Bericht zeigt für denselben Zeitraum dieselben Zahlen.\n\nEin Tag ohne Eintrag ist unbekannt: Er zählt nie als Tag ohne Symptome. Ein ernstes Ereignis ist ein Eintrag, den Sie als Anaphylaxie, Ohnmacht oder Notfallbehandlung markiert haben.',
+    'Diese Zahlen beruhen auf Ihren Einträgen. Der PDF-Bericht zeigt für denselben Zeitraum dieselben Zahlen.\n\nEin Tag ohne Eintrag ist unbekannt: Er zählt nie als Tag ohne Symptome. Ein ernstes Ereignis ist ein Eintrag, den Sie als Anaphylaxie, Ohnmacht oder Notfallbehandlung markiert haben.',
   empty: {
     title: 'Keine Einträge in diesem Zeitraum',
     message: 'Mit Ihren Einträgen entstehen hier Ihre Diagramme.',

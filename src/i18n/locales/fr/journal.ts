@@ -39,7 +39,7 @@ export const journal: Dictionary['journal'] = {
     title: 'Vous avez une observation inachevée',
     message: 'Tout ce que vous avez saisi a été conservé.',
     resume: 'Reprendre',
-    discard: 'L’abandonner',
+    discard: 'Abandonner le brouillon',
     notKept: 'Impossible de garder un brouillon. Votre saisie est toujours à l’écran.',
   },
   editor: {
@@ -47,7 +47,7 @@ export const journal: Dictionary['journal'] = {
     editTitle: 'Modifier l’observation',
     saved: 'Observation enregistrée',
     when: 'Quand',
-    futureTime: 'Cette heure est dans le futur. Choisissez-en une plus tôt.',
+    futureTime: 'Cette heure est dans le futur. Choisissez une heure passée.',
     browse: 'Parcourir',
     browseSymptoms: 'Parcourir les symptômes',
     browseTriggers: 'Parcourir les déclencheurs',

@@ -5,7 +5,7 @@ export const trends: Dictionary['trends'] = {
   recentDays: (dayCount) => `${dayCount} derniers jours`,
   overview: 'Aperçu',
   overviewInfo:
-    'Ces chiffres comptent ce que vous avez noté. Le rapport PDF donne les mêmes pour la même période.\n\nUn jour sans observation est inconnu\u00a0: il ne compte jamais comme un jour sans symptômes. Un événement grave est une observation où vous avez indiqué une anaphylaxie, un évanouissement ou des soins d’urgence.',
+    'Ces chiffres reflètent ce que vous avez noté. Le rapport PDF donne les mêmes pour la même période.\n\nUn jour sans observation est inconnu\u00a0: il ne compte jamais comme un jour sans symptômes. Un événement grave est une observation où vous avez indiqué une anaphylaxie, un évanouissement ou des soins d’urgence.',
   empty: {
     title: 'Aucune observation sur cette période',
     message: 'Vos graphiques apparaissent ici au fil de vos observations.',
@@ -72,7 +72,7 @@ export const trends: Dictionary['trends'] = {
     title: 'Comparer',
     interval: (dayCount) => (dayCount < 2 ? `${dayCount} jour d’écart` : `${dayCount} jours d’écart`),
     sameDay: 'Le même jour',
-    layouts: { sideBySide: 'Côte à côte', stacked: 'Haut et bas' },
+    layouts: { sideBySide: 'Côte à côte', stacked: 'L’une sous l’autre' },
     photoOf: (date) => `Photo du ${date}`,
     fullScreen: 'Voir en plein écran',
     missingTitle: 'Une de ces photos a été supprimée',

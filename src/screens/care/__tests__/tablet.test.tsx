@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 it('shows the next appointment beside the list', async () => {
   expect(await screen.findByText('Room 1')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Jan 14/ })).toBeSelected();
+  expect(screen.getByRole('button', { name: /^14 Jan/ })).toBeSelected();
 });
 
 it('keeps an appointment in the pane after it is cancelled', async () => {
