@@ -4,7 +4,6 @@ import { showSystemDialog } from './systemDialog';
 const ACCEPT_LABEL = 'Authenticate';
 
 export const authenticator: Authenticator = {
-  canAuthenticate: () => Promise.resolve(true),
   async authenticateOwner(promptMessage) {
     const pressedLabel = await showSystemDialog({
       title: promptMessage,

@@ -45,7 +45,6 @@ const OVERRIDES_BY_FAILURE: Partial<Record<FailureName, ServiceOverrides>> = {
   offline: { linkOpener: { isOnline: () => Promise.resolve(false) } },
   'no-handlers': {
     authenticator: {
-      canAuthenticate: () => Promise.resolve(false),
       authenticateOwner: () => Promise.resolve('unavailable'),
     },
     linkOpener: { openExternalUrl: () => Promise.resolve(false), openWebPage: () => Promise.resolve(false) },

@@ -5,10 +5,6 @@ export class FakeAuthenticator implements Authenticator {
   isOwnerPresent = true;
   promptCount = 0;
 
-  async canAuthenticate(): Promise<boolean> {
-    return this.hasPasscode;
-  }
-
   async authenticateOwner(): Promise<'authenticated' | 'rejected' | 'unavailable'> {
     if (!this.hasPasscode) return 'unavailable';
     this.promptCount += 1;

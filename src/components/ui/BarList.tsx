@@ -25,21 +25,16 @@ export interface BarListItem {
 
 interface BarListProps {
   items: readonly BarListItem[];
-  /** The value of a full bar. Defaults to the largest in `items`. */
-  maxValue?: number;
   color?: ColorToken;
 }
 
 /** Horizontal bars with their labels and values, for the inside of a `Card`. */
-export function BarList({
-  items,
-  maxValue = Math.max(...items.map((item) => item.value)),
-  color = 'appointment',
-}: BarListProps): ReactElement {
+export function BarList({ items, color = 'appointment' }: BarListProps): ReactElement {
   const { colors } = useTheme();
   const windowWidth = useWindowDimensions().width;
   const fontScale = useFontScale();
   const [listWidth, setListWidth] = useState(windowWidth - 4 * SPACING.screen);
+  const maxValue = Math.max(...items.map((item) => item.value));
   const labels = items.map((item) => item.label);
   const valueTexts = items.map((item) => item.valueText);
   const labelWidth = estimateTextWidth(labels, TEXT_STYLES.label.fontSize * fontScale);
@@ -50,7 +45,7 @@ export function BarList({
     <View onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}>
       {items.map(({ label, value, valueText, onPress }) => {
         const sentence = joinLabels(label, valueText);
-        const percentage = Math.min(100, (100 * value) / maxValue);
+        const percentage = (100 * value) / maxValue;
         const bar = value > 0 && (
           <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors[color] }]} />
         );

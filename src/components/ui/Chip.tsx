@@ -22,7 +22,6 @@ interface ChipProps {
   /** Shows a cross and names the chip "Remove …". */
   isRemovable?: boolean;
   icon?: LucideIcon;
-  isDisabled?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -33,7 +32,6 @@ export function Chip({
   role = isSelected === undefined ? 'button' : 'checkbox',
   isRemovable = false,
   icon,
-  isDisabled,
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const styles = useStyles(createStyles);
@@ -57,7 +55,6 @@ export function Chip({
       aria-label={accessibilityLabel ?? (isRemovable ? text.common.removeItem(label) : label)}
       aria-checked={role === 'button' ? undefined : isSelected}
       hasHaptic
-      isDisabled={isDisabled}
       onPress={onPress}
       style={[styles.chip, isFilled && styles.filled]}
     >

@@ -15,8 +15,6 @@ import { StackHeader, type StackHeaderProps } from './StackHeader';
 interface FormScreenProps extends StackHeaderProps {
   children: ReactNode;
   onSave: () => void;
-  /** Defaults to "Save". */
-  saveLabel?: string;
   isSaving?: boolean;
   /** An error about the whole form, shown above Save. */
   error?: string;
@@ -26,7 +24,6 @@ interface FormScreenProps extends StackHeaderProps {
 export function FormScreen({
   children,
   onSave,
-  saveLabel,
   isSaving,
   error,
   leading = 'close',
@@ -60,7 +57,7 @@ export function FormScreen({
       >
         <ScreenFooter>
           <FieldError message={error} />
-          <Button label={saveLabel ?? text.common.save} isBusy={isSaving} onPress={handleSave} />
+          <Button label={text.common.save} isBusy={isSaving} onPress={handleSave} />
         </ScreenFooter>
       </KeyboardStickyView>
     </ScreenFrame>

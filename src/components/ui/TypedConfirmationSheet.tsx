@@ -10,7 +10,6 @@ interface TypedConfirmationSheetProps {
   /** The word to type. Case and surrounding spaces do not matter. */
   expectedWord: string;
   confirmLabel: string;
-  isBusy?: boolean;
   onConfirm: () => void;
   onClose: () => void;
   children: ReactNode;
@@ -21,7 +20,6 @@ export function TypedConfirmationSheet({
   title,
   expectedWord,
   confirmLabel,
-  isBusy,
   onConfirm,
   onClose,
   children,
@@ -37,7 +35,6 @@ export function TypedConfirmationSheet({
         <Button
           variant="dangerFilled"
           label={confirmLabel}
-          isBusy={isBusy}
           isDisabled={!isSameLabel(typedWord, expectedWord)}
           onPress={onConfirm}
         />

@@ -8,8 +8,6 @@ async function canAuthenticate(): Promise<boolean> {
 }
 
 export const expoAuthenticator: Authenticator = {
-  canAuthenticate,
-
   async authenticateOwner(promptMessage) {
     // The error code cannot decide this: `not_available` is also a busy sensor, which must not unlock.
     if (!(await canAuthenticate())) {

@@ -8,16 +8,9 @@ import { TimePrompt } from './TimePrompt';
 
 export interface TimeFieldProps extends PickerFieldProps<LocalTime> {
   placeholder?: string;
-  /** Where the picker starts while `value` is null. Defaults to the current time. */
-  initialTime?: LocalTime;
 }
 
-export function TimeField({
-  onChange,
-  placeholder,
-  initialTime,
-  ...fieldProps
-}: TimeFieldProps): ReactElement {
+export function TimeField({ onChange, placeholder, ...fieldProps }: TimeFieldProps): ReactElement {
   const { text, formatTime } = useLocalization();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { label, value } = fieldProps;
@@ -33,7 +26,7 @@ export function TimeField({
       {isPickerOpen && (
         <TimePrompt
           title={label}
-          initialTime={value || initialTime}
+          initialTime={value}
           onConfirm={onChange}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -32,8 +32,6 @@ export interface SheetPanelProps {
   /** Called by the close button, the backdrop, a drag down and Android Back. */
   onClose: () => void;
   children: ReactNode;
-  /** Stays fixed under the title, such as a `SearchField`. */
-  subHeader?: ReactNode;
   footer?: ReactNode;
   /** Takes the full height whatever the content, so that filtering a list does not resize the sheet. */
   isFullHeight?: boolean;
@@ -43,7 +41,6 @@ export function SheetPanel({
   title,
   onClose,
   children,
-  subHeader,
   footer,
   isFullHeight = false,
 }: SheetPanelProps): ReactElement {
@@ -101,7 +98,6 @@ export function SheetPanel({
                 </View>
               </View>
             </GestureDetector>
-            {subHeader ? <View style={styles.subHeader}>{subHeader}</View> : null}
             <ScreenScrollView
               ref={scrollRef}
               isKeyboardAware={false}
@@ -145,6 +141,5 @@ function createStyles({ colors, borderWidth }: Theme) {
     },
     titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     title: { flex: 1, paddingLeft: SPACING.xs },
-    subHeader: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm },
   });
 }
