@@ -1,5 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import type { DoseRecord } from '../../src/domain/doses/doseRecord';
+import { createUnscheduledDose, type DoseRecord } from '../../src/domain/doses/doseRecord';
 import type { Observation } from '../../src/domain/observations/observation';
 import {
   countDaysBetween,
@@ -25,19 +25,6 @@ function isDoseDay({ schedule }: Treatment, date: LocalDate): boolean {
   return schedule.type === 'daily';
 }
 
-function createTakenDose(context: SampleContext, treatment: Treatment, takenAt: string): DoseRecord {
-  return {
-    id: context.random.drawId(),
-    treatmentId: treatment.id,
-    status: 'taken',
-    takenAt,
-    amount: treatment.dose,
-    doseUnit: treatment.doseUnit,
-    scheduledFor: null,
-    observationId: null,
-  };
-}
-
 function generateScheduledDose(
   context: SampleContext,
   treatment: Treatment,
@@ -48,7 +35,7 @@ function generateScheduledDose(
   if (takenAt > context.currentTime) return [];
 
   const dose = {
-    ...createTakenDose(context, treatment, toTimestamp(takenAt)),
+    ...createUnscheduledDose(context.random.drawId(), treatment, toTimestamp(takenAt)),
     scheduledFor: `${date}T${time}`,
   };
   return [
@@ -68,7 +55,7 @@ function generateRescueDoses(
   ]
     .filter((treatment) => treatment !== undefined)
     .map((treatment) => ({
-      ...createTakenDose(context, treatment, observation.occurredAt),
+      ...createUnscheduledDose(context.random.drawId(), treatment, observation.occurredAt),
       observationId: observation.id,
     }));
 }
