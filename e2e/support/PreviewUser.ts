@@ -11,10 +11,12 @@ export class PreviewUser {
 
   /** Waits for a match. Resolves to the first whose whole name is `name`, or else to the first that contains it. */
   async findControl(role: Role, name: Name): Promise<Locator> {
-    const partialMatch = this.page.getByRole(role, { name }).first();
-    const exactMatch = this.page.getByRole(role, { name, exact: true }).first();
-    await partialMatch.waitFor();
-    return (await exactMatch.count()) > 0 ? exactMatch : partialMatch;
+    const exactMatches = this.page.getByRole(role, { name, exact: true });
+    const partialMatches = this.page.locator('body', { hasNot: exactMatches }).getByRole(role, { name });
+    // One locator makes the choice at each use, because a row's name grows when its subtitle loads.
+    const control = exactMatches.or(partialMatches).first();
+    await control.waitFor();
+    return control;
   }
 
   async pressControl(role: Role, name: Name): Promise<void> {
