@@ -79,11 +79,12 @@ export function isDoseChange({ predecessor, successor }: Succession): boolean {
   return predecessor.dose !== successor.dose || predecessor.doseUnit !== successor.doseUnit;
 }
 
-/** Groups the treatments into chains of successions, each oldest first. A chain can hold one treatment. */
-export function groupTreatmentChains(treatments: readonly Treatment[]): Treatment[][] {
-  const predecessors = new Map(
-    listSuccessions(treatments).map(({ predecessor, successor }) => [successor, predecessor]),
-  );
+/** Groups the treatments into chains of `successions`, each oldest first. A chain can hold one treatment. */
+export function groupTreatmentChains(
+  treatments: readonly Treatment[],
+  successions = listSuccessions(treatments),
+): Treatment[][] {
+  const predecessors = new Map(successions.map(({ predecessor, successor }) => [successor, predecessor]));
   const chains: Treatment[][] = [];
   const chainsByMember = new Map<Treatment | undefined, Treatment[]>();
   for (const treatment of sortChronologically(treatments)) {
@@ -93,4 +94,10 @@ export function groupTreatmentChains(treatments: readonly Treatment[]): Treatmen
     chainsByMember.set(treatment, chain);
   }
   return chains;
+}
+
+/** Returns the treatment with `id` and those that dose changes link to it. A replaced pen is not among them. */
+export function listDoseChangeChain(treatments: readonly Treatment[], id: string): Treatment[] {
+  const chains = groupTreatmentChains(treatments, listSuccessions(treatments).filter(isDoseChange));
+  return chains.find((chain) => chain.some((treatment) => treatment.id === id)) ?? [];
 }

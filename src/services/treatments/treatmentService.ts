@@ -5,7 +5,7 @@ import {
 import { listAllTreatments, treatmentTable } from '../../data/repositories/treatmentRepository';
 import type { DoseRecord } from '../../domain/doses/doseRecord';
 import { toLocalDate, type LocalDate } from '../../domain/time/localDate';
-import { groupTreatmentChains } from '../../domain/treatments/succession';
+import { groupTreatmentChains, listDoseChangeChain } from '../../domain/treatments/succession';
 import { isTreatmentCurrent, treatmentSchema, type Treatment } from '../../domain/treatments/treatment';
 import type { SqlExecutor } from '../../platform/DatabaseDriver';
 import { createId } from '../createId';
@@ -61,8 +61,19 @@ export function loadTreatmentDetail(
   });
 }
 
+/** The name links a medicine's doses, so a corrected one also applies before and after its dose changes. */
 export function saveTreatment({ database }: Services, treatment: Treatment): Promise<void> {
-  return database.runTransaction((sql) => writeTreatment(sql, treatment));
+  return database.runTransaction(async (sql) => {
+    const chain = listDoseChangeChain(await listAllTreatments(sql), treatment.id);
+    const isRenamed = chain.some(({ id, name }) => id === treatment.id && name !== treatment.name);
+    if (isRenamed) {
+      await treatmentTable.saveRecords(
+        sql,
+        chain.map((member) => ({ ...member, name: treatment.name })),
+      );
+    }
+    await writeTreatment(sql, treatment);
+  });
 }
 
 export function stopTreatment(

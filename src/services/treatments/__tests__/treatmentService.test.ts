@@ -105,3 +105,31 @@ it('deletes the dose records with their treatment', async () => {
     doseRecords: [],
   });
 });
+
+describe('correcting a name', () => {
+  it('keeps a dose recorded before a dose change of the same day', async () => {
+    const treatment = buildTreatment({ name: 'Cetirizin', reminderTimes: ['08:00'] });
+    await saveTreatment(services, treatment);
+    await recordScheduledDose(services, {
+      treatmentId: treatment.id,
+      date: TODAY,
+      time: '08:00',
+      status: 'taken',
+    });
+    const successor = await changeDose(services, { id: treatment.id, dose: 20, doseUnit: 'mg' });
+
+    await saveTreatment(services, { ...successor, name: 'Cetirizine' });
+
+    const sources = await loadDoseSources(services, getUpcomingDoseRange(TODAY));
+    expect(listScheduledDoses(sources, TODAY)).toMatchObject([{ record: { status: 'taken' } }]);
+  });
+
+  it('leaves the name of a pen that was replaced', async () => {
+    const newPen = buildTreatment({ name: 'EpiPen', startDate: TODAY });
+    await seedRecords(services, { treatments: [buildTreatment({ name: 'EpiPen', endDate: TODAY }), newPen] });
+
+    await saveTreatment(services, { ...newPen, name: 'Jext' });
+
+    expect(await loadAllTreatments(services)).toMatchObject([{ name: 'EpiPen' }, { name: 'Jext' }]);
+  });
+});
