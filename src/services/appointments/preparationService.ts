@@ -47,7 +47,9 @@ export function carryOpenItems(
   { sourceAppointmentId, targetAppointmentId }: CarryInput,
 ): Promise<void> {
   return database.runTransaction(async (sql) => {
-    const openItems = listOpenItems((await getAppointment(sql, sourceAppointmentId)).prepItems);
+    const source = await getAppointment(sql, sourceAppointmentId);
+    // An imported id is unique only within its appointment, and an export refuses a repeated one.
+    const openItems = listOpenItems(source.prepItems).map((item) => ({ ...item, id: createId() }));
     await updateAppointment(sql, sourceAppointmentId, ({ prepItems }) => ({
       prepItems: prepItems.filter((item) => item.done),
     }));

@@ -71,7 +71,20 @@ describe('preparation', () => {
     await carryOpenItems(services, { sourceAppointmentId: source.id, targetAppointmentId: target.id });
 
     expect((await findAppointment(services, source.id))?.prepItems).toEqual([doneItem]);
-    expect((await findAppointment(services, target.id))?.prepItems).toEqual([openItem]);
+    expect((await findAppointment(services, target.id))?.prepItems).toMatchObject([
+      { text: openItem.text, done: false },
+    ]);
+  });
+
+  it('keeps the ids of the target unique when a moved item has one of them', async () => {
+    const source = buildAppointment({ prepItems: [openItem] });
+    const target = buildAppointment({ prepItems: [{ ...doneItem, id: openItem.id }] });
+    const services = await openServicesWith(source, target);
+
+    await carryOpenItems(services, { sourceAppointmentId: source.id, targetAppointmentId: target.id });
+
+    const storedTarget = await findAppointment(services, target.id);
+    expect(new Set(storedTarget?.prepItems.map(({ id }) => id)).size).toBe(2);
   });
 
   it('leaves the items with the source when the target is gone', async () => {
