@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getRangeEndingOn } from '../../domain/time/localDate';
 import { useSummary } from '../../hooks/summary/useSummary';
-import { useHasObservations } from '../../hooks/trends/useHasObservations';
+import { useHasTrendRecords } from '../../hooks/trends/useHasTrendRecords';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -22,8 +22,8 @@ export function RecentDaysCard(): ReactElement | null {
   const { text } = useLocalization();
   const navigation = useAppNavigation();
   const { data: summary } = useSummary(getRangeEndingOn(useToday(), RECENT_DAY_COUNT));
-  const hasObservations = useHasObservations();
-  if (hasObservations === false) return null;
+  const hasTrendRecords = useHasTrendRecords();
+  if (hasTrendRecords === false) return null;
 
   const title = text.trends.recentDays(RECENT_DAY_COUNT);
   const { coverage, highestSeverity } = text.care.sinceLastVisit;

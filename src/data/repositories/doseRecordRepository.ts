@@ -51,3 +51,7 @@ export function listLatestDoseRecords(
 export function countTreatmentDoseRecords(sql: SqlExecutor, treatmentId: string): Promise<number> {
   return doseRecordTable.countRecords(sql, 'WHERE treatmentId = ?', [treatmentId]);
 }
+
+export async function hasDoseRecords(sql: SqlExecutor): Promise<boolean> {
+  return (await doseRecordTable.selectRecords(sql, 'LIMIT 1')).length > 0;
+}

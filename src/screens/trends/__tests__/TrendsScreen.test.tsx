@@ -24,6 +24,15 @@ describe('Last 14 days card', () => {
     expect(screen.queryByText('Last 14 days')).not.toBeOnTheScreen();
   });
 
+  it('leads to the dose counts of a patient who has no observation', async () => {
+    const treatment = buildTreatment();
+    const doseRecords = [buildDoseRecord({ treatmentId: treatment.id })];
+
+    await openTrends({ observations: [], treatments: [treatment], doseRecords });
+
+    expect(screen.getByLabelText(/^Cetirizine 10 mg, .*1 taken/)).toBeOnTheScreen();
+  });
+
   it('describes its chart to a screen reader', async () => {
     await renderApp({ records: { observations: OBSERVATIONS } });
 
