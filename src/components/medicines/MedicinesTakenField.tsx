@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import type { LocalDate } from '../../domain/time/localDate';
 import { useMedicineChoices } from '../../hooks/medicines/useDoses';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatTreatmentChoice } from '../../i18n/formatTreatment';
@@ -7,16 +8,22 @@ import { ChipGroup } from '../ui/ChipGroup';
 import { Field } from '../ui/fields/Field';
 
 interface MedicinesTakenFieldProps {
+  /** The observation's day. */
+  date: LocalDate;
   /** Treatment ids. */
   value: readonly string[];
   onChange: (treatmentIds: string[]) => void;
 }
 
-/** Offers the current as-needed medicines, and any that was selected at first. Renders nothing without one. */
-export function MedicinesTakenField({ value, onChange }: MedicinesTakenFieldProps): ReactElement | null {
+/** Offers the as-needed medicines of `date`, and any that is or first was selected. Renders nothing without one. */
+export function MedicinesTakenField({
+  date,
+  value,
+  onChange,
+}: MedicinesTakenFieldProps): ReactElement | null {
   const localization = useLocalization();
   const [initialIds] = useState(value);
-  const choices = useMedicineChoices(initialIds).data ?? [];
+  const choices = useMedicineChoices(date, [...new Set([...initialIds, ...value])]).data ?? [];
   if (choices.length === 0) return null;
 
   const label = localization.text.medicines.doses.medicinesTaken;

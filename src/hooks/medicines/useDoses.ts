@@ -28,11 +28,14 @@ export function useObservationDoses(observationId: string): UseQueryResult<Recor
   );
 }
 
-export function useMedicineChoices(selectedIds: readonly string[]): UseQueryResult<Treatment[]> {
-  const today = useToday();
-  return useServiceQuery(['medicineChoices', today, selectedIds], (services) =>
-    loadMedicineChoices(services, today, selectedIds),
-  );
+export function useMedicineChoices(
+  date: LocalDate,
+  selectedIds: readonly string[],
+): UseQueryResult<Treatment[]> {
+  const request = { date, today: useToday(), selectedIds };
+  return useServiceQuery(['medicineChoices', request], (services) => loadMedicineChoices(services, request), {
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useSaveDoseRecord(): UseMutationResult<void, Error, DoseRecord> {

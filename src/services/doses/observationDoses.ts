@@ -2,9 +2,10 @@ import { doseRecordTable, listObservationDoseRecords } from '../../data/reposito
 import { listTreatmentsByIds, listTreatmentsFromDate } from '../../data/repositories/treatmentRepository';
 import { listRecordedDoses, type RecordedDose } from '../../domain/doses/dayDoses';
 import { createUnscheduledDose } from '../../domain/doses/doseRecord';
+import { listMedicineChoices } from '../../domain/doses/medicineChoices';
 import type { LocalDate } from '../../domain/time/localDate';
 import type { Timestamp } from '../../domain/time/timestamp';
-import { listAsNeededTreatments, type Treatment } from '../../domain/treatments/treatment';
+import type { Treatment } from '../../domain/treatments/treatment';
 import type { SqlExecutor } from '../../platform/DatabaseDriver';
 import { createId } from '../createId';
 import type { Services } from '../Services';
@@ -53,14 +54,13 @@ export function loadObservationDoses({ database }: Services, observationId: stri
   });
 }
 
-/** Returns the current as-needed medicines, then those of `selectedIds` that are not among them. */
+/** Returns the as-needed medicines of `date`, then those of `selectedIds` that are not among them. */
 export function loadMedicineChoices(
   { database }: Services,
-  today: LocalDate,
-  selectedIds: readonly string[],
+  { date, today, selectedIds }: { date: LocalDate; today: LocalDate; selectedIds: readonly string[] },
 ): Promise<Treatment[]> {
   return database.runRead(async (sql) => {
-    const choices = listAsNeededTreatments(await listTreatmentsFromDate(sql, today), today);
+    const choices = listMedicineChoices(await listTreatmentsFromDate(sql, date), date, today);
     const otherIds = selectedIds.filter((selectedId) => !choices.some(({ id }) => id === selectedId));
     return [...choices, ...(await listTreatmentsByIds(sql, otherIds))];
   });

@@ -1,10 +1,8 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, useState, type ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 import { useObservationEditor } from '../../../hooks/journal/useObservationEditor';
 import { useLocalization } from '../../../hooks/useLocalization';
 import type { EditorEntry, LabelSources } from '../../../services/observations/loadEditorState';
-import { MedicinesTakenField } from '../../medicines/MedicinesTakenField';
 import { FormScreen } from '../../ui/FormScreen';
 import { IconButton } from '../../ui/IconButton';
 import { MoreDetailsSection } from './MoreDetailsSection';
@@ -13,6 +11,7 @@ import { OccurredAtField } from './OccurredAtField';
 import { PhotosField, type PhotosFieldProps } from './PhotosField';
 import { MoodField, SeverityField } from './ScaleFields';
 import { SymptomsField } from './SymptomsField';
+import { TreatmentsField } from './TreatmentsField';
 
 /** Memoised, because the editor re-renders at the first change and around each save. */
 const ObservationFields = memo(function ObservationFields({
@@ -27,11 +26,7 @@ const ObservationFields = memo(function ObservationFields({
       <SeverityField control={control} />
       <MoodField control={control} />
       <PhotosField {...photosProps} />
-      <Controller
-        control={control}
-        name="treatmentIds"
-        render={({ field }) => <MedicinesTakenField value={field.value} onChange={field.onChange} />}
-      />
+      <TreatmentsField control={control} />
       <NotesField control={control} />
       <MoreDetailsSection control={control} labelSources={labelSources} />
     </>

@@ -6,7 +6,7 @@ import {
   buildTreatment,
 } from '../../../../test/builders';
 import { answerDialog, listStoredObservations, openEditor, saveAndClose } from '../../../../test/journal';
-import { pickTime } from '../../../../test/pickDate';
+import { pickDate, pickTime } from '../../../../test/pickDate';
 import { enterText, pressControl, renderApp, withServices } from '../../../../test/renderApp';
 import * as appTextModule from '../../../components/ui/AppText';
 import { observationTable } from '../../../data/repositories/observationRepository';
@@ -88,6 +88,21 @@ describe('the observation editor', () => {
     await pressControl('Edit');
 
     expect(await screen.findByRole('checkbox', { name: /^Cetirizine/ })).toBeChecked();
+  });
+
+  it('offers the dose that a medicine had on the day of the observation', async () => {
+    const schedule = { type: 'asNeeded' } as const;
+    const treatments = [
+      buildTreatment({ schedule, dose: 10, endDate: '2027-01-08' }),
+      buildTreatment({ schedule, dose: 20, startDate: '2027-01-08' }),
+    ];
+    await renderApp({ records: { treatments } });
+    await openEditor();
+    await screen.findByRole('checkbox', { name: 'Cetirizine 20 mg' });
+
+    await pickDate('When', '2027-01-07');
+
+    expect(await screen.findByRole('checkbox', { name: 'Cetirizine 10 mg' })).toBeOnTheScreen();
   });
 
   it('refuses a time more than 5 minutes ahead', async () => {
