@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { createTestDevice } from '../../../test/createTestDevice';
 import { emitStatuses, pressControl, renderApp } from '../../../test/renderApp';
 
@@ -73,4 +74,34 @@ it('does not prompt again when its own prompt is cancelled', async () => {
   await emitStatuses(device, 'inactive', 'active');
 
   expect(device.authenticator.promptCount).toBe(1);
+});
+
+describe('a picker that sends the app to the background', () => {
+  const MINUTE_MS = 60_000;
+
+  async function pickBackupInBackground(durationMs: number): Promise<void> {
+    const device = await launchUnlocked();
+    const picker = Promise.withResolvers<[]>();
+    jest.spyOn(device.filePicker, 'pickBackupFiles').mockReturnValue(picker.promise);
+    await pressControl('Restore from a backup');
+    await pressControl('Choose backup file');
+    await emitStatuses(device, 'background');
+    device.clock.currentTime = new Date(device.clock.currentTime.getTime() + durationMs);
+    await act(async () => picker.resolve([]));
+    await emitStatuses(device, 'active');
+  }
+
+  // An iOS picker opens inside the app, so there the background means that the user left.
+  it('leaves the app unlocked on Android only', async () => {
+    await pickBackupInBackground(MINUTE_MS);
+
+    const isUnlocked = screen.queryByRole('button', { name: 'Choose backup file' }) !== null;
+    expect(isUnlocked).toBe(Platform.OS === 'android');
+  });
+
+  it('locks the app after 5 minutes', async () => {
+    await pickBackupInBackground(5 * MINUTE_MS);
+
+    expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
+  });
 });

@@ -1,10 +1,11 @@
-import { screen, type UserEventInstance } from '@testing-library/react-native';
-import { buildAttachment, buildObservation } from '../../../../test/builders';
+import { screen, waitFor, type UserEventInstance } from '@testing-library/react-native';
+import { buildAttachment, buildObservation, buildTreatment } from '../../../../test/builders';
+import { createTestDevice } from '../../../../test/createTestDevice';
 import { openTab, pressControl, renderApp, withServices } from '../../../../test/renderApp';
 import { observationTable } from '../../../data/repositories/observationRepository';
 
-async function openPrivacy(records = {}) {
-  const app = await renderApp({ records });
+async function openPrivacy(records = {}, device = createTestDevice()) {
+  const app = await renderApp({ device, records });
   await openTab('More');
   await pressControl(/^Privacy/);
   return app;
@@ -60,6 +61,18 @@ it('erases every record and file, and replaces the key', async () => {
       database.runRead((sql) => observationTable.countRecords(sql)),
     ),
   ).toBe(0);
+});
+
+it('cancels every reminder with the erasure', async () => {
+  const device = createTestDevice();
+  device.scheduler.permission = 'granted';
+  const { user } = await openPrivacy({ treatments: [buildTreatment({ reminderTimes: ['20:00'] })] }, device);
+  await waitFor(() => expect(device.scheduler.requests).toHaveLength(1));
+
+  await eraseAllData(user);
+
+  await screen.findByText('No observations yet');
+  expect(device.scheduler.requests).toEqual([]);
 });
 
 it('says so when the erasure fails', async () => {
