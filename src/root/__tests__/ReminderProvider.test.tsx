@@ -101,6 +101,16 @@ describe('synchronisation', () => {
     expect(device.scheduler.requests).toMatchObject([{ trigger: { type: 'daily', hour: 8 } }]);
   });
 
+  it('rewrites the reminder when the language changes', async () => {
+    const { scheduler } = await launchWithReminder();
+
+    await openTab('More');
+    await pressControl(/^Language/);
+    await pressControl('Deutsch', 'radio');
+
+    await waitFor(() => expect(scheduler.requests).toMatchObject([{ title: 'Zeit für Cetirizine 10mg' }]));
+  });
+
   it('rewrites the reminder when details are hidden', async () => {
     const { scheduler } = await launchWithReminder();
 
