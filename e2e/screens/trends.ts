@@ -43,7 +43,27 @@ async function openEmptyPeriod(user: PreviewUser, text: Dictionary): Promise<voi
   await user.revealText(text.trends.empty.title);
 }
 
+/** Records one dose and no observation, and returns to the Journal. */
+async function recordOnlyDose(user: PreviewUser, { common, medicines }: Dictionary): Promise<void> {
+  await user.openTab(common.tabs.Health);
+  await user.openTab(medicines.sections.medicines);
+  await user.pressButton(medicines.list.add);
+  await user.fillField(medicines.editor.name, 'Cetirizine');
+  await user.pressButton(common.save);
+  await user.pressControl('checkbox', 'Cetirizine');
+  await user.openTab(common.tabs.Journal);
+}
+
 export const screenStates: ScreenState[] = [
+  { name: 'doses-only-card', scenario: 'empty', steps: recordOnlyDose },
+  {
+    name: 'doses-only',
+    scenario: 'empty',
+    async steps(user, text) {
+      await recordOnlyDose(user, text);
+      await openTrends(user, text);
+    },
+  },
   { name: 'card', scenario: 'sample', steps: (user, text) => user.revealText(text.trends.recentDays(14)) },
   { name: 'period-30-days', scenario: 'sample', steps: openTrends },
   {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getRangeEndingOn } from '../../domain/time/localDate';
 import { useSummary } from '../../hooks/summary/useSummary';
-import { useHasTrendRecords } from '../../hooks/trends/useHasTrendRecords';
+import { useTrendSources } from '../../hooks/trends/useTrendSources';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -22,8 +22,8 @@ export function RecentDaysCard(): ReactElement | null {
   const { text } = useLocalization();
   const navigation = useAppNavigation();
   const { data: summary } = useSummary(getRangeEndingOn(useToday(), RECENT_DAY_COUNT));
-  const hasTrendRecords = useHasTrendRecords();
-  if (hasTrendRecords === false) return null;
+  const { hasObservations = true, hasDoses = false } = useTrendSources() ?? {};
+  if (!hasObservations && !hasDoses) return null;
 
   const title = text.trends.recentDays(RECENT_DAY_COUNT);
   const { coverage, highestSeverity } = text.care.sinceLastVisit;
@@ -37,7 +37,7 @@ export function RecentDaysCard(): ReactElement | null {
 
   // The chart is outside the button, whose name would otherwise have to repeat every label of the chart.
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !hasObservations && styles.cardWithoutChart]}>
       <Touchable aria-label={joinLabels(title, text.trends.title)} onPress={openTrends} style={styles.header}>
         <AppText variant="section" style={styles.title}>
           {title}
@@ -49,15 +49,18 @@ export function RecentDaysCard(): ReactElement | null {
           <Icon icon={ChevronRight} color="onSurfaceVariant" size={18} />
         </View>
       </Touchable>
-      <Touchable role="img" aria-label={description ?? title} tabIndex={-1} onPress={openTrends}>
-        <RecentDaysChart days={summary?.days ?? []} />
-      </Touchable>
+      {hasObservations && (
+        <Touchable role="img" aria-label={description ?? title} tabIndex={-1} onPress={openTrends}>
+          <RecentDaysChart days={summary?.days ?? []} />
+        </Touchable>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, paddingBottom: 14 },
+  cardWithoutChart: { paddingBottom: SPACING.xs },
   header: {
     minHeight: MIN_TOUCH_TARGET,
     alignItems: 'center',
