@@ -99,6 +99,7 @@ export function AppointmentForm({
       <FormTextField
         control={control}
         name="title"
+        shouldWrap
         label={appointments.reason}
         caption={common.optional}
         placeholder={appointments.reasonPlaceholder}
@@ -107,6 +108,7 @@ export function AppointmentForm({
       <FormSuggestionField
         control={control}
         name="place"
+        shouldWrap
         label={appointments.place}
         caption={common.optional}
         suggestions={doctorAddress ? [doctorAddress.replace(/\s*\n\s*/g, ', ')] : []}

@@ -1,6 +1,5 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useOpenAppointments } from '../../hooks/care/useAppointments';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -17,19 +16,13 @@ export function NextVisitTile(): ReactElement | null {
   if (!appointment) return null;
 
   return (
-    <View style={styles.tile}>
-      <FigureTile
-        variant="summary"
-        icon={Stethoscope}
-        iconColor="appointment"
-        label={localization.text.care.appointments.nextVisit}
-        value={formatAppointmentStart(localization, appointment, today, 'shortWeekdayDayMonth')}
-        onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
-      />
-    </View>
+    <FigureTile
+      variant="summary"
+      icon={Stethoscope}
+      iconColor="appointment"
+      label={localization.text.care.appointments.nextVisit}
+      value={formatAppointmentStart(localization, appointment, today, 'shortWeekdayDayMonth')}
+      onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { flex: 1 },
-});

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toObservationContent } from '../../domain/observations/observationForm';
 import { useDraft } from '../../hooks/journal/useObservations';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatObservationTitle } from '../../i18n/formatObservation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -34,12 +33,11 @@ function DraftNotice(): ReactElement | null {
 
 /** What sits above the observations. Each part renders nothing without data. */
 export function JournalOverview(): ReactElement {
-  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.overview}>
       <DraftNotice />
       <RecentDaysCard />
-      <View style={[styles.tiles, !hasLargeText && styles.tileRow]}>
+      <View style={styles.tiles}>
         <NextDoseTile />
         <NextVisitTile />
       </View>
@@ -49,6 +47,5 @@ export function JournalOverview(): ReactElement {
 
 const styles = StyleSheet.create({
   overview: { gap: SPACING.cardGap, paddingTop: SPACING.xs },
-  tiles: { gap: SPACING.cardGap },
-  tileRow: { flexDirection: 'row' },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.cardGap },
 });

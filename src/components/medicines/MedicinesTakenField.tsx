@@ -3,9 +3,9 @@ import type { LocalDate } from '../../domain/time/localDate';
 import { useMedicineChoices } from '../../hooks/medicines/useDoses';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatTreatmentChoice } from '../../i18n/formatTreatment';
-import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Field } from '../ui/fields/Field';
+import { ToggleChip } from '../ui/ToggleChip';
 
 interface MedicinesTakenFieldProps {
   /** The observation's day. */
@@ -33,7 +33,7 @@ export function MedicinesTakenField({
         {choices.map((treatment) => {
           const isSelected = value.includes(treatment.id);
           return (
-            <Chip
+            <ToggleChip
               key={treatment.id}
               label={formatTreatmentChoice(localization, treatment, choices)}
               isSelected={isSelected}

@@ -1,6 +1,5 @@
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { findNextDose } from '../../domain/doses/doseTiming';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { truncateText } from '../../domain/text/truncateText';
@@ -29,18 +28,12 @@ export function NextDoseTile(): ReactElement | null {
   const timeText = time && localization.formatTime(time);
   const dueText = date === today ? (timeText ?? dateText) : [dateText, timeText].filter(Boolean).join(' ');
   return (
-    <View style={styles.tile}>
-      <FigureTile
-        variant="summary"
-        icon={Pill}
-        label={localization.text.medicines.doses.nextDose}
-        value={joinDetails(truncateText(treatment.name, MAX_NAME_LENGTH), dueText)}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Health', params: { section: 'medicines' } })}
-      />
-    </View>
+    <FigureTile
+      variant="summary"
+      icon={Pill}
+      label={localization.text.medicines.doses.nextDose}
+      value={joinDetails(truncateText(treatment.name, MAX_NAME_LENGTH), dueText)}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Health', params: { section: 'medicines' } })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { flex: 1 },
-});

@@ -4,7 +4,7 @@ import type { ChartMarker } from '../../domain/charts/dailyChart';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatMedicineChange } from '../../i18n/formatMedicineChange';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../theme/metrics';
 import type { Theme } from '../../theme/themes';
 import { useStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
@@ -42,7 +42,12 @@ export function MedicineChangeSection({ markers }: { markers: readonly ChartMark
               onPress={() => navigation.navigate('TreatmentDetail', { treatmentId })}
               leading={
                 <View style={styles.badge}>
-                  <AppText variant="caption" color="appointment" weight="bold">
+                  <AppText
+                    variant="caption"
+                    color="appointment"
+                    weight="bold"
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                  >
                     {markerNumber}
                   </AppText>
                 </View>

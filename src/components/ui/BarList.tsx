@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFontScale } from '../../hooks/useFontScale';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
 import { estimateTextWidth, TEXT_STYLES } from '../../theme/typography';
@@ -32,6 +33,7 @@ interface BarListProps {
 export function BarList({ items, color = 'appointment' }: BarListProps): ReactElement {
   const { colors } = useTheme();
   const windowWidth = useWindowDimensions().width;
+  const hasLargeText = useHasLargeText();
   const fontScale = useFontScale();
   const [listWidth, setListWidth] = useState(windowWidth - 4 * SPACING.screen);
   const maxValue = Math.max(...items.map((item) => item.value));
@@ -40,6 +42,7 @@ export function BarList({ items, color = 'appointment' }: BarListProps): ReactEl
   const labelWidth = estimateTextWidth(labels, TEXT_STYLES.label.fontSize * fontScale);
   const valueWidth = estimateTextWidth(valueTexts, TEXT_STYLES.caption.fontSize * fontScale);
   const isStacked = labelWidth + valueWidth > listWidth * MAX_TEXT_WIDTH_RATIO;
+  const stackedLabelStyle = hasLargeText ? styles.unbrokenLabel : styles.fill;
 
   return (
     <View onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}>
@@ -51,8 +54,8 @@ export function BarList({ items, color = 'appointment' }: BarListProps): ReactEl
         );
         const content = (
           <>
-            <View style={styles.line}>
-              <AppText variant="label" style={isStacked ? styles.fill : { minWidth: labelWidth }}>
+            <View style={[styles.line, hasLargeText && styles.wrappingLine]}>
+              <AppText variant="label" style={isStacked ? stackedLabelStyle : { minWidth: labelWidth }}>
                 {label}
               </AppText>
               {!isStacked && <View style={styles.fill}>{bar}</View>}
@@ -93,6 +96,8 @@ const styles = StyleSheet.create({
   row: { justifyContent: 'center', gap: SPACING.xs, paddingVertical: 5 },
   pressableRow: { minHeight: MIN_TOUCH_TARGET },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  wrappingLine: { flexWrap: 'wrap', rowGap: 0 },
+  unbrokenLabel: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
   bar: { height: 10, minWidth: 10, borderRadius: RADIUS.full },
   stackedValue: { maxWidth: '50%' },

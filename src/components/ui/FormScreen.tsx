@@ -56,7 +56,7 @@ export function FormScreen({
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
         <ScreenFooter>
-          <FieldError message={error} />
+          <FieldError message={error} isPinned />
           <Button label={text.common.save} isBusy={isSaving} onPress={handleSave} />
         </ScreenFooter>
       </KeyboardStickyView>

@@ -1,8 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { clampValue } from '../../domain/attachments/geometry';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { ColorToken } from '../../theme/palettes';
 import { useTheme } from '../../theme/useTheme';
+
+/** Icons grow with the text as far as the tiles, pills and ticks around them allow. */
+const MAX_SCALE = 1.25;
 
 interface IconProps {
   icon: LucideIcon;
@@ -19,9 +24,10 @@ export function Icon({
   strokeWidth = 2,
 }: IconProps): ReactElement {
   const { colors } = useTheme();
+  const scale = clampValue(useFontScale(), 1, MAX_SCALE);
   return (
     <View aria-hidden>
-      <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
+      <Glyph color={colors[color]} size={size * scale} strokeWidth={strokeWidth} />
     </View>
   );
 }

@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1, paddingVertical: SPACING.sm },
   caption: { paddingVertical: SPACING.xs },
   infoButton: { marginLeft: -SPACING.xs },
-  action: { marginRight: -SPACING.xs, justifyContent: 'flex-end' },
+  action: { marginHorizontal: -SPACING.xs, justifyContent: 'flex-end' },
 });

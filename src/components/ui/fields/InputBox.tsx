@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { startTransition, useOptimistic, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import { useDevice } from '../../../hooks/useDevice';
-import { MAX_FONT_SCALE } from '../../../theme/metrics';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '../../../theme/metrics';
 import { TEXT_STYLES } from '../../../theme/typography';
 import { useTheme } from '../../../theme/useTheme';
 import { Icon } from '../Icon';
@@ -45,6 +45,9 @@ export function InputBox({
   const [isFocused, setIsFocused] = useState(false);
   // In a sheet, `value` arrives one commit after the keystroke; the stale value would move the caret.
   const [displayedValue, setDisplayedValue] = useOptimistic(value);
+  // Such a placeholder neither wraps nor scrolls, so at full scale its end would be lost.
+  const hasSingleLinePlaceholder =
+    displayedValue === '' && Boolean(inputProps.placeholder) && !inputProps.multiline && !shouldWrap;
 
   function handleChangeText(text: string): void {
     startTransition(() => setDisplayedValue(text));
@@ -63,7 +66,7 @@ export function InputBox({
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primaryText}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={hasSingleLinePlaceholder ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
         {...(shouldWrap && WRAPPING_PROPS)}
         {...inputProps}
         value={displayedValue}
