@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
 import { createBrowserComponents } from './browser/createBrowserComponents';
 import { growTextAreas } from './browser/growTextAreas';
+import { keepCoveredScreenLayout } from './browser/keepCoveredScreenLayout';
 import { parsePreviewOptions } from './scenarios/parsePreviewOptions';
 import { prepareScenario } from './scenarios/prepareScenario';
 
@@ -10,6 +11,7 @@ async function startPreview(): Promise<void> {
   const services = await prepareScenario(options);
   const components = createBrowserComponents(options.fontScale);
   growTextAreas();
+  keepCoveredScreenLayout();
   // `npm run bench:screens` times the opening from here, without the seeding.
   performance.mark('actionStart');
   registerRootComponent(() => <App services={services} components={components} />);

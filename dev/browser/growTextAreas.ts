@@ -1,6 +1,6 @@
+import { addStyleSheet } from './addStyleSheet';
+
 /** Makes a multiline input grow with its text, as it does on a phone. */
 export function growTextAreas(): void {
-  const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync('textarea { field-sizing: content }');
-  document.adoptedStyleSheets.push(styleSheet);
+  addStyleSheet('textarea { field-sizing: content }');
 }
