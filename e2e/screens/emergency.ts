@@ -10,6 +10,14 @@ function openCard(user: PreviewUser, text: Dictionary): Promise<void> {
 export const screenStates: ScreenState[] = [
   { name: 'empty', scenario: 'empty', steps: openCard },
   { name: 'card', scenario: 'sample', steps: openCard },
+  {
+    name: 'card-contacts',
+    scenario: 'sample',
+    steps: async (user, text) => {
+      await openCard(user, text);
+      await user.revealText(text.emergency.sections.doctors);
+    },
+  },
   { name: 'card-long-text', scenario: 'long-text', steps: openCard },
   {
     name: 'card-error',

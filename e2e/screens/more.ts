@@ -14,6 +14,14 @@ export const screenStates: ScreenState[] = [
   { name: 'about', scenario: 'empty', steps: (user, text) => openSetting(user, text, text.more.about.title) },
   { name: 'privacy', scenario: 'empty', steps: (user, text) => openSetting(user, text, text.privacy.title) },
   {
+    name: 'privacy-with-lock',
+    scenario: 'empty,locked',
+    async steps(user, text) {
+      await user.pressButton('Authenticate');
+      await openSetting(user, text, text.privacy.title);
+    },
+  },
+  {
     name: 'erase',
     scenario: 'empty',
     async steps(user, text) {
@@ -29,5 +37,4 @@ export const screenStates: ScreenState[] = [
       await user.pressControl('link', text.more.resources.centres);
     },
   },
-  { name: 'locked', scenario: 'empty,locked', steps: (user) => user.pressButton('Reject') },
 ];

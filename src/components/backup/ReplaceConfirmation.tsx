@@ -17,7 +17,9 @@ interface ReplaceConfirmationProps {
 function CurrentContents({ counts }: { counts: RecordCounts }): ReactElement {
   const { backup } = useLocalization().text;
   const navigation = useAppNavigation();
-  const countTexts = listContentCounts(counts).map(({ name, count }) => `${backup.counts[name]} (${count})`);
+  const countTexts = listContentCounts(counts).map(
+    ({ name, count }) => `${backup.counts[name]}\u00a0(${count})`,
+  );
   if (countTexts.length === 0) return <AppText>{backup.import.nothingToLose}</AppText>;
   return (
     <>

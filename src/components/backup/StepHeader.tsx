@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
 import { AppText } from '../ui/AppText';
@@ -18,10 +19,11 @@ interface StepHeaderProps {
 
 /** The first card of a step of export or import. It is announced, since steps change within one screen. */
 export function StepHeader({ icon, iconColor, title, message, children }: StepHeaderProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   useAnnouncement(title);
   return (
     <Card style={styles.card}>
-      <IconTile icon={icon} color={iconColor} />
+      {!hasLargeText && <IconTile icon={icon} color={iconColor} />}
       <View style={styles.texts}>
         <AppText variant="heading" isHeading>
           {title}

@@ -85,6 +85,7 @@ export function DocumentForm({ stored, capture }: DocumentFormProps): ReactEleme
         name="title"
         label={editor.title}
         placeholder={editor.titlePlaceholder}
+        shouldWrap
         returnKeyType="done"
       />
       <FormChoiceField

@@ -19,6 +19,7 @@ export function DocumentResultRow({ result, ...rowProps }: DocumentResultRowProp
         localization.formatDate(result.takenOn),
       )}
       numberOfLines={2}
+      hasCompactEnds
       {...rowProps}
     />
   );

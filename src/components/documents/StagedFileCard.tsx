@@ -30,12 +30,14 @@ interface StagedFileCardProps {
 /** Shows the chosen file before it is saved. For a PDF, drawing this preview is the proof that it opens. */
 export function StagedFileCard(props: StagedFileCardProps): ReactElement {
   const { fileStore } = useDevice();
+  const { editor } = useLocalization().text.documents;
   if (isPdf(props.attachment)) return <StagedPdfCard {...props} />;
   return (
     <PreviewCard {...props}>
       <Image
         source={{ uri: fileStore.getUri(props.attachment.fileUri) }}
-        alt=""
+        accessible
+        accessibilityLabel={editor.preview}
         contentFit="contain"
         cachePolicy="memory"
         style={StyleSheet.absoluteFill}

@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useContactActions } from '../../hooks/care/useContactActions';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { type CardEntry, type CardSection, type CardSectionId } from '../../i18n/formatEmergencyCard';
 import { MIN_ROW_HEIGHT, SPACING } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
@@ -44,11 +45,12 @@ interface EntryRowProps {
 /** Larger than a `ListRow`, because a helper reads it at arm's length. */
 function EntryRow({ entry, rowIcon, formatCallLabel }: EntryRowProps): ReactElement {
   const { dialPhone } = useContactActions();
+  const hasLargeText = useHasLargeText();
   const { title, detail, note, isExpired, phone } = entry;
   const sentence = joinLabels(title, detail, note);
   const content = (
     <>
-      <IconTile {...rowIcon} />
+      {!hasLargeText && <IconTile {...rowIcon} />}
       <View style={styles.texts}>
         <AppText variant="bodyLarge" weight="semiBold">
           {title}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { toDoseValues } from '../../domain/doses/doseForm';
 import { createUnscheduledDose } from '../../domain/doses/doseRecord';
 import { toInstant, toLocalTime, type LocalDate } from '../../domain/time/localDate';
@@ -10,9 +11,11 @@ import { useCurrentTime, useToday } from '../../hooks/useCurrentTime';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useNewId } from '../../hooks/useNewId';
 import { formatTreatmentChoice } from '../../i18n/formatTreatment';
-import { ChoiceField } from '../ui/fields/ChoiceField';
+import { CheckRow } from '../ui/CheckRow';
+import { Field } from '../ui/fields/Field';
 import { FormDateTimeField } from '../ui/fields/formFields';
 import { FormSheet } from '../ui/FormSheet';
+import { RowGroup } from '../ui/RowGroup';
 import { DoseFields } from './DoseFields';
 
 interface LogDoseSheetProps {
@@ -37,25 +40,30 @@ export function LogDoseSheet({ treatments, date, onClose }: LogDoseSheetProps): 
   const selectedId = useWatch({ control: form.control, name: 'treatmentId' });
   const { doses } = localization.text.medicines;
 
-  function selectTreatment(treatmentId: string): void {
-    const treatment = treatments.find(({ id }) => id === treatmentId);
-    if (!treatment) return;
-    const doseValues = toDoseValues(treatment.dose, treatment.doseUnit, localization.formatNumber);
+  function selectTreatment({ id: treatmentId, dose, doseUnit }: Treatment): void {
+    // Pressing the selected row again must keep an amount that was typed.
+    if (treatmentId === selectedId) return;
+    const doseValues = toDoseValues(dose, doseUnit, localization.formatNumber);
     form.reset({ ...form.getValues(), ...doseValues, treatmentId }, { keepDefaultValues: true });
   }
 
   return (
     <FormSheet title={doses.log} form={form} onSave={saveValues} onClose={onClose}>
-      <ChoiceField
-        label={doses.medicine}
-        options={treatments.map((treatment) => ({
-          value: treatment.id,
-          label: formatTreatmentChoice(localization, treatment, treatments),
-        }))}
-        value={selectedId}
-        onChange={selectTreatment}
-        error={form.formState.errors.treatmentId?.message}
-      />
+      <Field label={doses.medicine} error={form.formState.errors.treatmentId?.message}>
+        <View role="radiogroup" aria-label={doses.medicine}>
+          <RowGroup>
+            {treatments.map((treatment) => (
+              <CheckRow
+                key={treatment.id}
+                role="radio"
+                title={formatTreatmentChoice(localization, treatment, treatments)}
+                isChecked={treatment.id === selectedId}
+                onChange={() => selectTreatment(treatment)}
+              />
+            ))}
+          </RowGroup>
+        </View>
+      </Field>
       <DoseFields />
       <FormDateTimeField control={form.control} name="takenAt" label={doses.when} maximumDate={today} />
     </FormSheet>

@@ -10,6 +10,7 @@ import { findNextOpenDoseDate } from '../../domain/doses/doseTiming';
 import type { LocalDate } from '../../domain/time/localDate';
 import { isTreatmentActive, listDoseTimes, type Treatment } from '../../domain/treatments/treatment';
 import { useUpcomingDoseSources } from '../../hooks/medicines/useDoses';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLocalization } from '../../hooks/useLocalization';
 import { formatRelativeDate } from '../../i18n/formatRelativeDate';
 import {
@@ -36,6 +37,7 @@ export function TreatmentSummary({
   today: LocalDate;
 }): ReactElement {
   const localization = useLocalization();
+  const hasLargeText = useHasLargeText();
   const sources = useUpcomingDoseSources().data;
   const { detail, history, list } = localization.text.medicines;
   const { schedule, frequency, expiresOn, stopReason, isRescue } = treatment;
@@ -46,7 +48,7 @@ export function TreatmentSummary({
   return (
     <RowGroup>
       <View style={styles.header}>
-        <TreatmentIcon treatment={treatment} />
+        {!hasLargeText && <TreatmentIcon treatment={treatment} />}
         <View style={styles.titles}>
           <AppText variant="headline" isHeading>
             {formatTreatmentTitle(localization, treatment)}

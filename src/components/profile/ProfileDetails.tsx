@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Polyline, Text as SvgText } from 'react-native-svg';
 import { calculateResultChart } from '../../domain/results/resultChart';
 import type { NumericResult } from '../../domain/results/resultSeries';
+import { useChartFontSize } from '../../hooks/trends/useChartFontSize';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useLocalization } from '../../hooks/useLocalization';
 import { SPACING } from '../../theme/metrics';
@@ -11,7 +12,7 @@ import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { MARKER_RADIUS, SampleMarker } from './SampleMarker';
 
-const { fontFamily, fontSize } = TEXT_STYLES.micro;
+const { fontFamily } = TEXT_STYLES.micro;
 const PLOT_HEIGHT = 104;
 const PLOT_TOP = MARKER_RADIUS + 1;
 const CHART_HEIGHT = PLOT_TOP + PLOT_HEIGHT + SPACING.xl;
@@ -34,6 +35,7 @@ function LegendItem({ label, isReaction }: { label: string; isReaction: boolean 
 export function ResultChart({ results }: { results: readonly NumericResult[] }): ReactElement | null {
   const { text, formatDate, formatNumber } = useLocalization();
   const { colors } = useTheme();
+  const fontSize = useChartFontSize();
   const [{ width }, handleLayout] = useLayoutSize();
   const chart = calculateResultChart(results);
   if (chart === null) return null;

@@ -12,6 +12,7 @@ import { shiftDate } from '../../domain/time/localDate';
 import { listAsNeededTreatments } from '../../domain/treatments/treatment';
 import { useDayDoseSources } from '../../hooks/medicines/useDoses';
 import { useToday } from '../../hooks/useCurrentTime';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLocalization } from '../../hooks/useLocalization';
 import { SPACING } from '../../theme/metrics';
 
@@ -19,6 +20,7 @@ import { SPACING } from '../../theme/metrics';
 export function DoseLogScreen(): ReactElement {
   const { text, formatDate } = useLocalization();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const [date, setDate] = useState(() => shiftDate(today, -1));
   const query = useDayDoseSources(date);
   const labels = text.medicines.doses;
@@ -28,7 +30,7 @@ export function DoseLogScreen(): ReactElement {
       title={labels.logTitle}
       subHeader={
         <View style={styles.dayControls}>
-          <View style={styles.dateField}>
+          <View style={hasLargeText ? styles.fullWidthDateField : styles.dateField}>
             <DateField
               label={text.common.date}
               isLabelHidden
@@ -66,6 +68,13 @@ export function DoseLogScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  dayControls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  dayControls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   dateField: { flex: 1 },
+  fullWidthDateField: { width: '100%' },
 });

@@ -10,6 +10,7 @@ import { Card } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { useDevice } from '../../hooks/useDevice';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLocalization } from '../../hooks/useLocalization';
 import { SPACING } from '../../theme/metrics';
 
@@ -23,6 +24,7 @@ const TOPICS = [
 export function AboutScreen(): ReactElement {
   const { about } = useLocalization().text.more;
   const { appVersion } = useDevice().appLifecycle;
+  const hasLargeText = useHasLargeText();
   return (
     <StackScreen title={about.title}>
       <View style={styles.identity}>
@@ -37,7 +39,7 @@ export function AboutScreen(): ReactElement {
       {TOPICS.map(({ name, icon }) => (
         <Card key={name}>
           <View style={styles.topicHeader}>
-            <IconTile icon={icon} />
+            {!hasLargeText && <IconTile icon={icon} />}
             <AppText variant="heading" isHeading style={styles.topicTitle}>
               {about.topics[name].title}
             </AppText>

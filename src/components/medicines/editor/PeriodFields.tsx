@@ -66,6 +66,7 @@ export function PeriodFields({ startDateHint }: { startDateHint?: string }): Rea
           name="stopReason"
           label={labels.stopReason}
           caption={common.optional}
+          shouldWrap
           returnKeyType="done"
         />
       )}

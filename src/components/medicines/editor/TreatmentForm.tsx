@@ -87,6 +87,7 @@ export function TreatmentForm({
           label={labels.frequency}
           caption={text.common.optional}
           placeholder={labels.frequencyPlaceholder}
+          shouldWrap
           autoCapitalize="none"
           returnKeyType="done"
         />

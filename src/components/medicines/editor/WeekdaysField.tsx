@@ -4,9 +4,9 @@ import { listWeekdays, type Weekday } from '../../../domain/treatments/schedule'
 import type { TreatmentFormValues } from '../../../domain/treatments/treatmentForm';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { formatWeekday } from '../../../i18n/formatTreatment';
-import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { Field } from '../../ui/fields/Field';
+import { ToggleChip } from '../../ui/ToggleChip';
 
 export function WeekdaysField(): ReactElement {
   const localization = useLocalization();
@@ -22,7 +22,7 @@ export function WeekdaysField(): ReactElement {
     <Field label={label} error={fieldState.error?.message}>
       <ChipGroup accessibilityLabel={label}>
         {listWeekdays(localization.locale.firstWeekday).map((weekday) => (
-          <Chip
+          <ToggleChip
             key={weekday}
             label={formatWeekday(localization, weekday, 'shortWeekday')}
             isSelected={field.value.includes(weekday)}

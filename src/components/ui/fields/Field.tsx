@@ -16,6 +16,12 @@ export interface FieldProps {
   error?: string;
 }
 
+interface FieldLayoutProps extends FieldProps {
+  children: ReactNode;
+  /** Drawn after the hint or error, so that those stay next to the input. */
+  footer?: ReactNode;
+}
+
 /** The label, hint and error around any input. */
 export function Field({
   label,
@@ -24,7 +30,8 @@ export function Field({
   hint,
   error,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+  footer,
+}: FieldLayoutProps): ReactElement {
   const fieldRef = useRef<ViewInstance>(null);
   const scrollToField = useContext(InvalidFieldContext);
   const hasError = Boolean(error);
@@ -54,6 +61,7 @@ export function Field({
           {hint}
         </AppText>
       ) : null}
+      {footer}
     </View>
   );
 }

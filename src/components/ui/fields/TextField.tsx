@@ -35,6 +35,7 @@ export function TextField({
       caption={hasCounter ? text.common.countOfTotal(value.length, counterLimit) : caption}
       hint={hint}
       error={error}
+      footer={children}
     >
       <InputBox
         accessibilityHint={error ?? hint}
@@ -48,7 +49,6 @@ export function TextField({
         }
         {...inputProps}
       />
-      {children}
     </Field>
   );
 }

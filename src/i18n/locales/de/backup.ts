@@ -88,7 +88,7 @@ export const backup: Dictionary['backup'] = {
     confirm: 'Ja, ist gespeichert',
     savedTitle: 'Sicherung gespeichert',
     savedMessage:
-      'Bewahren Sie eine Kopie außerhalb dieses Telefons auf. Zum Wiederherstellen wählen Sie unter Mehr „Importieren“.',
+      'Bewahren Sie eine Kopie außerhalb dieses Telefons auf. Zum Wiederherstellen wählen Sie unter „Mehr“ den Import.',
   },
   import: {
     title: 'Importieren',

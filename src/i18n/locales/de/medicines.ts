@@ -38,7 +38,7 @@ export const medicines: Dictionary['medicines'] = {
     current: 'Aktuelle Behandlungen',
     next: (date) => `wieder am ${date}`,
     starts: (date) => `Beginnt am ${date}`,
-    rescue: 'Notfallmedikament',
+    rescue: 'Notfall-Medikament',
   },
   history: {
     filterLabel: 'Anzeigen',

@@ -28,7 +28,7 @@ export const results: Dictionary['results'] = {
   },
   placeholders: {
     testName: 'Name der Untersuchung',
-    value: 'Zahl oder Text wie <1 oder positiv',
+    value: 'Eine Zahl, <1 oder positiv',
     referenceRange: 'Wie vom Labor angegeben',
     document: 'Dokument verknüpfen',
   },

@@ -13,7 +13,7 @@ export const privacy = {
   hideDetailsHint: 'Reminders name no medicine, doctor or place',
   dataSection: 'Your data',
   erase: 'Erase all data',
-  eraseHint: 'Leaves Mastlight as it was when new',
+  eraseHint: 'Starts again with an empty journal',
   eraseWarning:
     'Every observation, photo, medicine, reminder, result, appointment and document on this device is deleted, along with your profile. Only a backup that you saved elsewhere can bring them back.',
   eraseWord: 'ERASE',

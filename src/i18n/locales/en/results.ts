@@ -23,8 +23,8 @@ export const results = {
   },
   placeholders: {
     testName: 'Name of the test',
-    value: 'A number, or text such as <1 or positive',
-    referenceRange: 'As printed by the laboratory',
+    value: 'A number, <1 or positive',
+    referenceRange: 'As on the lab report',
     document: 'Link a document',
   },
   textValueHint: 'Saved as text, so it won’t appear in a chart.',

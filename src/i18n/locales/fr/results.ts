@@ -26,7 +26,7 @@ export const results: Dictionary['results'] = {
   },
   placeholders: {
     testName: 'Nom de l’analyse',
-    value: 'Un nombre, ou un texte (<1, positif)',
+    value: 'Un nombre, <1 ou positif',
     referenceRange: 'Celles du laboratoire',
     document: 'Lier un document',
   },
