@@ -1,16 +1,18 @@
-import { listPendingPaths } from '../../data/repositories/pendingFileRepository';
+import { insertPendingPaths, listPendingPaths } from '../../data/repositories/pendingFileRepository';
 import type { Attachment } from '../../domain/attachments/attachment';
 import type { FileChunk } from '../../domain/backup/FileChecker';
 import { createAttachmentPath, getFileExtension } from '../files/filePaths';
-import { removePendingFiles, writePendingFile } from '../files/pendingFiles';
+import { removePendingFiles } from '../files/pendingFiles';
 import type { Services } from '../Services';
 
 const DEFAULT_MIME_TYPE = 'image/jpeg';
+const MAX_SPARE_PATH_COUNT = 100;
 
 /** Writes the files of a backup under new random names, each listed as pending until the import commits. */
 export class FileStager {
   private readonly pathsById = new Map<string, string>();
-  private readonly writtenPaths = new Set<string>();
+  private readonly listedPaths = new Set<string>();
+  private readonly sparePathsByMimeType = new Map<string, string[]>();
   private currentPath: string | null = null;
 
   constructor(private readonly services: Services) {}
@@ -49,7 +51,7 @@ export class FileStager {
     const pendingPaths = await this.services.database.runRead(listPendingPaths).catch(() => []);
     await removePendingFiles(
       this.services,
-      pendingPaths.filter((path) => this.writtenPaths.has(path)),
+      pendingPaths.filter((path) => this.listedPaths.has(path)),
     );
   }
 
@@ -73,9 +75,23 @@ export class FileStager {
   }
 
   private async createFile(mimeType: string, writeFile: (path: string) => Promise<void>): Promise<string> {
+    const path = await this.takePendingPath(mimeType);
+    await writeFile(path);
+    return path;
+  }
+
+  /** Lists paths as pending in growing batches, because a commit for each file would dominate a long import. */
+  private async takePendingPath(mimeType: string): Promise<string> {
+    const sparePath = this.sparePathsByMimeType.get(mimeType)?.pop();
+    if (sparePath !== undefined) return sparePath;
+
     const path = createAttachmentPath(mimeType);
-    this.writtenPaths.add(path);
-    await writePendingFile(this.services, path, () => writeFile(path));
+    const spareCount = Math.min(this.pathsById.size, MAX_SPARE_PATH_COUNT);
+    const sparePaths = Array.from({ length: spareCount }, () => createAttachmentPath(mimeType));
+    const batch = [path, ...sparePaths];
+    for (const batchPath of batch) this.listedPaths.add(batchPath);
+    await this.services.database.runTransaction((sql) => insertPendingPaths(sql, batch));
+    this.sparePathsByMimeType.set(mimeType, sparePaths);
     return path;
   }
 }
