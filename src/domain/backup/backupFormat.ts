@@ -14,6 +14,8 @@ export const BACKUP_MIME_TYPE = 'application/json';
 
 /** 500 MB in binary units, so that a file which any file manager shows as 500 MB is accepted. */
 export const MAX_PART_BYTES = 500 * 1024 * 1024;
+/** 500 MB in decimal units, so that no file manager shows an exported part as larger. */
+export const MAX_EXPORTED_PART_BYTES = 500_000_000;
 export const MAX_PART_COUNT = 1000;
 /** A real backup nests 6 levels deep. */
 export const MAX_NESTING_DEPTH = 32;

@@ -8,7 +8,7 @@ import {
   COLLECTION_NAMES,
   getBase64Length,
   mapCollections,
-  MAX_PART_BYTES,
+  MAX_EXPORTED_PART_BYTES,
   sumRecordCounts,
   type RecordCounts,
 } from '../../domain/backup/backupFormat';
@@ -92,7 +92,7 @@ async function writeRecords(
  * is one snapshot and none of its files can be deleted meanwhile. After a rejection no file remains.
  */
 export function exportBackup(services: Services, options: ExportOptions = {}): Promise<ExportedBackup> {
-  const { maxPartBytes = MAX_PART_BYTES } = options;
+  const { maxPartBytes = MAX_EXPORTED_PART_BYTES } = options;
   return services.database.runRead(async (sql) => {
     const attachmentsById = await findReadableAttachments(services, sql);
     const recordCount = sumRecordCounts(await countAllRecords(sql));

@@ -9,7 +9,7 @@ import { readSettings } from '../../../data/repositories/settingsRepository';
 
 jest.mock('../../../domain/backup/backupFormat', () => ({
   ...jest.requireActual('../../../domain/backup/backupFormat'),
-  MAX_PART_BYTES: 20_000,
+  MAX_EXPORTED_PART_BYTES: 20_000,
 }));
 
 async function readLastExportedAt(device: TestDevice) {
