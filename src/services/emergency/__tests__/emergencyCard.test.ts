@@ -42,7 +42,9 @@ it('lists only the medicines that have started and not stopped', async () => {
     buildTreatment({ name: 'Rescue', isRescue: true }),
   ];
 
-  expect(await loadEntries('currentMedicines', { treatments })).toMatchObject([{ title: 'Started 10\u00a0mg' }]);
+  expect(await loadEntries('currentMedicines', { treatments })).toMatchObject([
+    { title: 'Started 10\u00a0mg' },
+  ]);
 });
 
 it.each([
