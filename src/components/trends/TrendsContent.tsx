@@ -13,6 +13,7 @@ import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
+import { CONTENT_COLUMN_STYLE } from '../ui/surfaceStyles';
 import { DoseCountSection } from './DoseCountSection';
 import { LabelCountSection } from './LabelCountSection';
 import { OverviewTiles } from './OverviewTiles';
@@ -30,7 +31,7 @@ export function TrendsContent({ summary }: { summary: Summary }): ReactElement {
   const hasTwoColumns = isTablet && !hasLargeText && hasEntries;
 
   return (
-    <>
+    <View style={[styles.column, !hasTwoColumns && CONTENT_COLUMN_STYLE]}>
       {hasEntries ? (
         <OverviewTiles summary={summary} />
       ) : (
@@ -63,7 +64,7 @@ export function TrendsContent({ summary }: { summary: Summary }): ReactElement {
           </RowGroup>
         </View>
       </View>
-    </>
+    </View>
   );
 }
 

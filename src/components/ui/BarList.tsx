@@ -97,8 +97,8 @@ const styles = StyleSheet.create({
   pressableRow: { minHeight: MIN_TOUCH_TARGET },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   wrappingLine: { flexWrap: 'wrap', rowGap: 0 },
-  unbrokenLabel: { flexGrow: 1, flexShrink: 1 },
-  fill: { flex: 1 },
+  unbrokenLabel: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  fill: { flex: 1, minWidth: 0 },
   bar: { height: 10, minWidth: 10, borderRadius: RADIUS.full },
   stackedValue: { maxWidth: '50%' },
 });

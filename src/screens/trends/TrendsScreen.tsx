@@ -1,5 +1,6 @@
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TrendsContent } from '../../components/trends/TrendsContent';
 import { IconButton } from '../../components/ui/IconButton';
@@ -7,6 +8,7 @@ import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { StackScreen } from '../../components/ui/StackScreen';
+import { CONTENT_COLUMN_STYLE } from '../../components/ui/surfaceStyles';
 import { getPresetRange, type RangePreset } from '../../domain/report/reportRange';
 import { useSummary } from '../../hooks/summary/useSummary';
 import { useToday } from '../../hooks/useCurrentTime';
@@ -37,12 +39,14 @@ export function TrendsScreen(): ReactElement {
         />
       }
       subHeader={
-        <SegmentedControl
-          accessibilityLabel={report.period}
-          options={PRESETS.map((value) => ({ value, label: report.presets[value] }))}
-          value={preset}
-          onChange={setPreset}
-        />
+        <View style={CONTENT_COLUMN_STYLE}>
+          <SegmentedControl
+            accessibilityLabel={report.period}
+            options={PRESETS.map((value) => ({ value, label: report.presets[value] }))}
+            value={preset}
+            onChange={setPreset}
+          />
+        </View>
       }
     >
       <ScreenScrollView

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: 0,
     minHeight: INPUT_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
@@ -59,5 +60,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: INPUT_PADDING,
     paddingVertical: SPACING.sm,
   },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

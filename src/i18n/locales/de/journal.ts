@@ -138,7 +138,7 @@ export const journal: Dictionary['journal'] = {
     moveDown: (label) => `${label} nach unten`,
     automaticOrder: 'Meistgenutzte zuerst',
     manualOrder: 'In Ihrer Reihenfolge',
-    sortByUse: 'Nach Nutzung sortieren',
+    sortByUse: 'Nach Nutzung',
     deleteTitle: (label) => `„${label}“ löschen?`,
     deleteMessage: 'Ihre Einträge behalten dieses Symptom. Nur die Schnellwahl entfällt.',
     problems: {
