@@ -19,13 +19,6 @@ async function resizeWindow(page: Page, variant: Variant): Promise<void> {
   await waitUntilIdle(page);
 }
 
-/** A phone keeps a covered screen's layout. The browser's stack removes it, so that a list measures zero. */
-async function keepCoveredScreensLaidOut(page: Page): Promise<void> {
-  await page.addStyleTag({
-    content: '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }',
-  });
-}
-
 async function getTop(locator: Locator): Promise<number | undefined> {
   await waitUntilIdle(locator.page());
   return (await locator.boundingBox())?.y;
@@ -54,7 +47,6 @@ test('a sheet of the detail pane keeps its text when the window narrows to a pho
 
 test('the journal keeps its scroll position after an observation was opened', async ({ page }) => {
   const user = await openSample(page, VARIANTS.small);
-  await keepCoveredScreensLaidOut(page);
   const row = await user.findControl('button', journal.photoCount(3));
   await row.evaluate((element) => element.scrollIntoView());
   const expectedTop = await getTop(row);
