@@ -41,6 +41,17 @@ export function PhotosField({ isEncoding, ...options }: PhotosFieldProps): React
       caption={photos.length > 0 ? common.countOfTotal(photos.length, MAX_PHOTO_COUNT) : undefined}
       hint={photos.length > 0 ? journal.photo.editHint : undefined}
     >
+      {problem && (
+        <Notice
+          tone="error"
+          message={journal.photo.problems[problem]}
+          action={
+            isDenied
+              ? { label: common.openSettings, onPress: () => void linkOpener.openAppSettings() }
+              : undefined
+          }
+        />
+      )}
       <View style={styles.tiles}>
         {photos.map((photo, photoIndex) => (
           <Touchable
@@ -77,17 +88,6 @@ export function PhotosField({ isEncoding, ...options }: PhotosFieldProps): React
           </>
         )}
       </View>
-      {problem && (
-        <Notice
-          tone="error"
-          message={journal.photo.problems[problem]}
-          action={
-            isDenied
-              ? { label: common.openSettings, onPress: () => void linkOpener.openAppSettings() }
-              : undefined
-          }
-        />
-      )}
       {openPhoto && (
         <PhotoCropper
           photo={openPhoto}
