@@ -12,27 +12,47 @@ export function renderRow(widths: readonly number[], cells: readonly HtmlValue[]
   return html`<div class="row">${renderedCells}</div>`;
 }
 
+/** About ten short rows, or one observation with the longest notes. Either is well under a page. */
+const MAX_GROUP_MARKUP_LENGTH = 3000;
+
+function groupRows(rows: readonly Markup[]): Markup[][] {
+  const groups: Markup[][] = [];
+  let markupLength = 0;
+  for (const row of rows) {
+    markupLength += row.source.length;
+    const lastGroup = groups.at(-1);
+    if (lastGroup && markupLength <= MAX_GROUP_MARKUP_LENGTH) {
+      lastGroup.push(row);
+    } else {
+      groups.push([row]);
+      markupLength = row.source.length;
+    }
+  }
+  return groups;
+}
+
 /**
- * Chromium repeats a `thead` on each page. WebKit ignores `break-inside` on a `tr` but honours it on a
- * block, so each table row has one cell that holds the columns as a block.
+ * Chromium repeats a `thead` on each page. WebKit does not, so there the styles keep each group of rows
+ * on one page under its own header. Rows are blocks, because WebKit ignores `break-inside` on a `tr`.
  */
 export function renderTable(columns: readonly Column[], rows: readonly (readonly HtmlValue[])[]): Markup {
   const widths = columns.map(({ width }) => width);
   const labels = columns.map(({ label }) => label);
-  const renderedRows = rows.map(
-    (cells) =>
+  const header = html`<div class="table-header">${renderRow(widths, labels)}</div>`;
+  const renderedGroups = groupRows(rows.map((cells) => renderRow(widths, cells))).map(
+    (group) =>
       html`<tr>
-        <td>${renderRow(widths, cells)}</td>
+        <td><div class="row-group">${header}${group}</div></td>
       </tr>`,
   );
   return html`<table>
     <thead>
       <tr>
-        <th>${renderRow(widths, labels)}</th>
+        <th>${header}</th>
       </tr>
     </thead>
     <tbody>
-      ${renderedRows}
+      ${renderedGroups}
     </tbody>
   </table>`;
 }

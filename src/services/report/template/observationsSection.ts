@@ -29,7 +29,6 @@ function renderDetails(context: ReportContext, observation: Observation): HtmlVa
   ];
 }
 
-/** Each value names its scale, because WebKit does not repeat the table header on a new page. */
 function listObservationCells(
   context: ReportContext,
   observation: Observation,

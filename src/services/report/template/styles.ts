@@ -4,7 +4,8 @@ const { onSurface, onSurfaceVariant, outline, surfaceVariant, primary, error, ap
 const RULE = '0.5pt solid #C9CAD8';
 
 // WebKit ignores `break-after: avoid`. There, `.heading::after` reserves the room of the first rows
-// inside the unsplittable heading, and its negative margin gives that room back.
+// inside the unsplittable heading, and its negative margin gives that room back. Only WebKit supports
+// `-webkit-hyphens`, which selects its table layout.
 export const REPORT_STYLES = `
 body { padding: 0 1pt; }
 h1 { margin-bottom: 3pt; font-size: 20pt; line-height: 1.1; font-weight: 800; letter-spacing: -0.3pt; }
@@ -15,7 +16,7 @@ svg { display: block; }
 .muted { color: ${onSurfaceVariant}; font-weight: 400; }
 .alert { color: ${error}; font-weight: 700; }
 .clipped { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
-.unbroken, .heading, .row, tr { break-inside: avoid; }
+.unbroken, .heading, .row, thead { break-inside: avoid; }
 
 .heading { margin-top: 11pt; break-after: avoid; }
 .heading > div { display: flex; justify-content: space-between; align-items: baseline; padding-bottom: 2pt; }
@@ -29,9 +30,17 @@ svg { display: block; }
 
 table { width: 100%; table-layout: fixed; border-spacing: 0; }
 th { text-align: left; }
-th .row { background: ${surfaceVariant}; color: ${onSurfaceVariant}; font-size: 7.5pt; font-weight: 700; }
+.table-header .row { background: ${surfaceVariant}; color: ${onSurfaceVariant}; font-size: 7.5pt; font-weight: 700; }
 .row { display: flex; padding: 3pt 0; border-bottom: ${RULE}; }
 .row > div { flex: none; padding: 0 4pt; }
+.row-group .table-header { display: none; }
+@supports (-webkit-hyphens: none) {
+  thead { display: none; }
+  .row-group { break-inside: avoid; }
+  .row-group .table-header { display: block; }
+  .details .heading::after { height: 250pt; margin-bottom: -250pt; }
+  .details .heading.major::after { height: 280pt; margin-bottom: -280pt; }
+}
 
 .summary { font-size: 8.5pt; line-height: 1.3; }
 .summary .heading { margin-top: 9pt; }
